@@ -1,0 +1,165 @@
+"""Settings from environment variables, with production defaults. See docs/server.md."""
+
+from pathlib import Path
+
+import django_stubs_ext
+import environ
+
+# Makes generic classes such as ModelAdmin[Team] subscriptable at runtime.
+django_stubs_ext.monkeypatch()
+
+env = environ.Env()
+
+BASE_DIR = Path(__file__).resolve().parent.parent
+
+# Core
+
+SECRET_KEY = env.str("LEEWAY_SECRET_KEY")
+ALLOWED_HOSTS = env.list("LEEWAY_ALLOWED_HOSTS")
+DEBUG = env.bool("LEEWAY_DEBUG", default=False)
+TIME_ZONE = env.str("LEEWAY_TIME_ZONE", default="UTC")
+LANGUAGE_CODE = "en-gb"
+ROOT_URLCONF = "config.urls"
+
+INSTALLED_APPS = [
+    "django.contrib.admin",
+    "django.contrib.auth",
+    "django.contrib.contenttypes",
+    "django.contrib.messages",
+    "django.contrib.sessions",
+    "django.contrib.staticfiles",
+    "rest_framework",
+    "drf_spectacular",
+    "clips",
+    "organizations",
+    "submissions",
+]
+
+MIDDLEWARE = [
+    "django.middleware.security.SecurityMiddleware",
+    "whitenoise.middleware.WhiteNoiseMiddleware",
+    "django.contrib.sessions.middleware.SessionMiddleware",
+    "django.middleware.common.CommonMiddleware",
+    "django.middleware.csrf.CsrfViewMiddleware",
+    "django.contrib.auth.middleware.AuthenticationMiddleware",
+    "django.contrib.messages.middleware.MessageMiddleware",
+    "django.middleware.clickjacking.XFrameOptionsMiddleware",
+]
+
+TEMPLATES = [
+    {
+        "BACKEND": "django.template.backends.django.DjangoTemplates",
+        "APP_DIRS": True,
+        "OPTIONS": {
+            "context_processors": [
+                "django.template.context_processors.request",
+                "django.contrib.auth.context_processors.auth",
+                "django.contrib.messages.context_processors.messages",
+            ],
+        },
+    },
+]
+
+# Security
+
+HTTPS_ONLY = env.bool("LEEWAY_HTTPS_ONLY", default=True)
+SECURE_SSL_REDIRECT = HTTPS_ONLY
+SESSION_COOKIE_SECURE = HTTPS_ONLY
+CSRF_COOKIE_SECURE = HTTPS_ONLY
+SECURE_REDIRECT_EXEMPT = [r"^health$"]
+SECURE_PROXY_SSL_HEADER = ("HTTP_X_FORWARDED_PROTO", "https")
+SECURE_HSTS_SECONDS = 365 * 24 * 60 * 60
+SECURE_HSTS_INCLUDE_SUBDOMAINS = True
+SECURE_HSTS_PRELOAD = True
+
+AUTH_PASSWORD_VALIDATORS = [
+    {"NAME": "django.contrib.auth.password_validation.UserAttributeSimilarityValidator"},
+    {"NAME": "django.contrib.auth.password_validation.MinimumLengthValidator"},
+    {"NAME": "django.contrib.auth.password_validation.CommonPasswordValidator"},
+    {"NAME": "django.contrib.auth.password_validation.NumericPasswordValidator"},
+]
+
+# Database
+
+DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
+
+DATABASES = {
+    "default": {
+        **env.db("DATABASE_URL", default=f"sqlite:///{BASE_DIR / 'leeway.sqlite3'}"),
+        "CONN_MAX_AGE": None,
+        "CONN_HEALTH_CHECKS": True,
+    },
+}
+
+USES_SQLITE = DATABASES["default"]["ENGINE"] == "django.db.backends.sqlite3"
+if USES_SQLITE:
+    DATABASES["default"]["OPTIONS"] = {
+        # FULL syncs each commit before its 201 is sent; secure_delete zeroes deleted rows.
+        "init_command": "PRAGMA journal_mode=WAL; PRAGMA synchronous=FULL; PRAGMA secure_delete=ON",
+        # SQLite ignores select_for_update(); taking the write lock at BEGIN replaces it.
+        "transaction_mode": "IMMEDIATE",
+        "timeout": 20,
+    }
+
+# The rate limiter caches arrival times by client address, so this cache must stay in memory.
+CACHES = {
+    "default": {
+        "BACKEND": "django.core.cache.backends.locmem.LocMemCache",
+        "OPTIONS": {"MAX_ENTRIES": 10_000},
+    },
+}
+
+# Files
+
+STATIC_URL = "static/"
+STATIC_ROOT: Path | None = BASE_DIR / "build" / "static"
+
+STORAGES = {
+    "clips": {
+        "BACKEND": "django.core.files.storage.FileSystemStorage",
+        "OPTIONS": {
+            "location": env.str("LEEWAY_CLIP_DIRECTORY", default=str(BASE_DIR / "clips" / "files")),
+        },
+    },
+    "staticfiles": {"BACKEND": "whitenoise.storage.CompressedManifestStaticFilesStorage"},
+}
+
+# API
+
+REST_FRAMEWORK = {
+    "DEFAULT_AUTHENTICATION_CLASSES": [],
+    "DEFAULT_PERMISSION_CLASSES": [],
+    "UNAUTHENTICATED_USER": None,
+    "DEFAULT_PARSER_CLASSES": ["api.parsers.BoundedJSONParser"],
+    "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
+    "DEFAULT_CONTENT_NEGOTIATION_CLASS": "api.negotiation.IgnoreAcceptNegotiation",
+    "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",
+    "DEFAULT_THROTTLE_RATES": {"anon": env.str("LEEWAY_SUBMISSION_RATE", default="3000/minute")},
+    "NUM_PROXIES": env.int("LEEWAY_PROXY_COUNT", default=1),
+    "EXCEPTION_HANDLER": "api.errors.handle_exception",
+    # Errors repeat unknown field names, and UTF-8 cannot encode a lone surrogate in one.
+    "UNICODE_JSON": False,
+}
+
+SPECTACULAR_SETTINGS = {
+    "TITLE": "Leeway API",
+    "DESCRIPTION": "Anonymous submission intake and clip hosting for the Leeway app.",
+    "VERSION": "1.0.0",
+    "POSTPROCESSING_HOOKS": ["submissions.schema.forbid_unknown_submission_fields"],
+}
+
+# Logging
+
+LOGGING = {
+    "version": 1,
+    "disable_existing_loggers": False,
+    "formatters": {"default": {"format": "%(asctime)s %(levelname)s %(name)s %(message)s"}},
+    "handlers": {"stderr": {"class": "logging.StreamHandler", "formatter": "default"}},
+    "root": {"handlers": ["stderr"], "level": "WARNING"},
+    "loggers": {
+        # Removes Django's own handlers, one of which mails request details to ADMINS.
+        "django": {"handlers": []},
+        # A warning for each 4xx response would record when someone tried to submit.
+        "django.request": {"level": "ERROR"},
+    },
+}

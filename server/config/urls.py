@@ -1,0 +1,17 @@
+from django.contrib import admin
+from django.urls import path
+
+from clips.views import ClipView
+from config.health import HealthView
+from submissions.views import SubmissionView
+
+admin.site.site_header = "Leeway administration"
+admin.site.site_title = "Leeway"
+
+# API paths have no trailing slash: the app would follow a redirect and lose the POST body.
+urlpatterns = [
+    path("submissions", SubmissionView.as_view()),
+    path("media/<path:mediaRef>", ClipView.as_view()),
+    path("health", HealthView.as_view()),
+    path("admin/", admin.site.urls),
+]

@@ -1,0 +1,66 @@
+import secrets
+
+from django.db import models
+from django.db.backends.base.base import BaseDatabaseWrapper
+
+from organizations.models import TeamCode
+
+
+class RowidField(models.BigIntegerField[int, int]):
+    """A 64-bit primary key that replaces SQLite's rowid.
+
+    With any other column type, SQLite adds a hidden rowid that numbers rows in insertion order.
+    """
+
+    def db_type(self, connection: BaseDatabaseWrapper) -> str | None:
+        return "integer" if connection.vendor == "sqlite" else super().db_type(connection)
+
+
+def generate_submission_key() -> int:
+    return secrets.randbits(63)
+
+
+class Target(models.TextChoices):
+    RESEARCH = "research"
+    COMPANY = "company"
+
+
+class Submission(models.Model):
+    """One person's scale means, kept until a report or a research snapshot consumes them.
+
+    No column may record when, in which order or from where a submission arrived.
+    """
+
+    id = RowidField(primary_key=True, default=generate_submission_key)
+    target = models.CharField(max_length=8, choices=Target)
+    month = models.CharField(max_length=7)
+    scale_means = models.JSONField()
+    team_code = models.ForeignKey(TeamCode, models.PROTECT, null=True, related_name="submissions")
+
+    class Meta:
+        default_permissions = ()
+        constraints = [
+            models.CheckConstraint(
+                name="team_code_only_for_company",
+                condition=models.Q(target=Target.COMPANY, team_code__isnull=False)
+                | models.Q(target=Target.RESEARCH, team_code__isnull=True),
+            ),
+        ]
+
+    def __str__(self) -> str:
+        return f"{self.target} submission"
+
+
+class Receipt(models.Model):
+    """Records that a submissionId was stored, so that a retry never counts twice.
+
+    A receipt outlives its submission, and no column links the two.
+    """
+
+    digest = RowidField(primary_key=True)
+
+    class Meta:
+        default_permissions = ()
+
+    def __str__(self) -> str:
+        return f"receipt {self.digest}"

@@ -1,0 +1,83 @@
+import json
+import logging
+
+import pytest
+from django.db import connection
+
+from submissions.models import Receipt, Submission
+from testing.intake import create_company_payload, create_research_payload, post_submission
+
+pytestmark = pytest.mark.django_db
+
+
+def test_response_repeats_the_submission_id():
+    payload = create_research_payload()
+
+    response = post_submission(payload)
+
+    assert response.status_code == 201
+    assert response.json() == {"submissionId": payload["submissionId"]}
+
+
+def test_research_submission_is_stored_with_the_payload_fields_only():
+    payload = create_research_payload()
+
+    post_submission(payload)
+
+    row = Submission.objects.values().get()
+    assert row == {
+        "id": row["id"],
+        "target": "research",
+        "month": payload["month"],
+        "scale_means": payload["scaleMeans"],
+        "team_code_id": None,
+    }
+
+
+def test_company_submission_is_stored_for_its_team_and_survey(team_code):
+    response = post_submission(create_company_payload(team_code))
+
+    assert response.status_code == 201
+    assert Submission.objects.get().team_code == team_code
+
+
+def test_stored_means_keep_neither_key_order_nor_number_format():
+    scale_ids = list(create_research_payload()["scaleMeans"])
+
+    post_submission(create_research_payload(scaleMeans=dict.fromkeys(scale_ids, 3)))
+    post_submission(create_research_payload(scaleMeans=dict.fromkeys(reversed(scale_ids), 3.0)))
+
+    first, second = Submission.objects.all()
+    assert json.dumps(first.scale_means) == json.dumps(second.scale_means)
+
+
+def test_primary_keys_do_not_follow_arrival_order():
+    months = [f"{year}-01" for year in range(2005, 2025)]
+
+    for month in months:
+        post_submission(create_research_payload(month=month))
+
+    assert list(Submission.objects.order_by("pk").values_list("month", flat=True)) != months
+
+
+@pytest.mark.skipif(connection.vendor != "sqlite", reason="Only SQLite has a rowid.")
+@pytest.mark.parametrize("model", [Submission, Receipt])
+def test_sqlite_rowid_is_the_primary_key(model):
+    post_submission(create_research_payload())
+
+    with connection.cursor() as cursor:
+        cursor.execute(f"SELECT rowid FROM {model._meta.db_table}")
+        assert cursor.fetchall() == [(model.objects.get().pk,)]
+
+
+def test_stored_and_refused_submissions_are_not_logged(team_code, caplog):
+    caplog.set_level(logging.INFO)
+
+    post_submission(create_company_payload(team_code))
+    post_submission(create_company_payload(team_code, teamCode="unknown"))
+
+    assert caplog.records == []
+
+
+def test_response_sets_no_cookie():
+    assert not post_submission(create_research_payload()).cookies
