@@ -1,0 +1,98 @@
+import { useEffect, useImperativeHandle, useMemo, useRef, type ReactElement } from 'react';
+import Video, {
+  ViewType,
+  type OnPlaybackStateChangedData,
+  type VideoRef,
+} from 'react-native-video';
+
+import type { MediaViewProps } from '../dependencies';
+
+// The players' defaults name the device type, the system version and the user's language.
+const REQUEST_HEADERS = { 'User-Agent': 'Leeway', 'Accept-Language': 'en' };
+
+// The lock screen shows this title. A clip's own title would reveal a development field.
+const LOCK_SCREEN_METADATA = { title: 'Leeway' };
+
+export const INTERRUPT_DELAY_MS = 500;
+
+export function MediaView({
+  ref,
+  uri,
+  type,
+  paused,
+  style,
+  onLoad,
+  onProgress,
+  onBuffer,
+  onInterrupt,
+  onEnd,
+  onError,
+}: MediaViewProps): ReactElement {
+  const videoRef = useRef<VideoRef>(null);
+  const interruptTimeoutId = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const isAudio = type === 'audio';
+  const source = useMemo(
+    () => ({ uri, headers: REQUEST_HEADERS, metadata: LOCK_SCREEN_METADATA }),
+    [uri],
+  );
+
+  useImperativeHandle(
+    ref,
+    () => ({
+      seek: positionSeconds => videoRef.current?.seek(positionSeconds),
+    }),
+    [],
+  );
+
+  function cancelInterrupt(): void {
+    clearTimeout(interruptTimeoutId.current);
+  }
+
+  useEffect(() => cancelInterrupt, []);
+
+  // Android reports a pause from the lock screen, the start of buffering and the end of the clip
+  // with the same event. It is an interruption only if neither onBuffer nor onEnd follows it.
+  function handlePlaybackStateChange({ isPlaying, isSeeking }: OnPlaybackStateChangedData): void {
+    cancelInterrupt();
+    if (!paused && !isPlaying && !isSeeking) {
+      interruptTimeoutId.current = setTimeout(onInterrupt, INTERRUPT_DELAY_MS);
+    }
+  }
+
+  return (
+    <Video
+      ref={videoRef}
+      source={source}
+      paused={paused}
+      style={style}
+      resizeMode="contain"
+      // Android does not clip the default SurfaceView to rounded corners.
+      viewType={ViewType.TEXTURE}
+      ignoreSilentSwitch="ignore"
+      playInBackground={isAudio}
+      // On Android this starts the foreground service that background audio requires.
+      showNotificationControls={isAudio}
+      preventsDisplaySleepDuringVideoPlayback={!isAudio}
+      onLoad={() => onLoad()}
+      onProgress={({ currentTime }) => onProgress(currentTime)}
+      onBuffer={({ isBuffering }) => {
+        if (isBuffering) {
+          cancelInterrupt();
+        }
+        onBuffer(isBuffering);
+      }}
+      onPlaybackStateChanged={handlePlaybackStateChange}
+      onAudioBecomingNoisy={() => onInterrupt()}
+      onAudioFocusChanged={({ hasAudioFocus }) => {
+        if (!hasAudioFocus) {
+          onInterrupt();
+        }
+      }}
+      onEnd={() => {
+        cancelInterrupt();
+        onEnd();
+      }}
+      onError={() => onError()}
+    />
+  );
+}

@@ -1,0 +1,11 @@
+import BootSplash from 'react-native-bootsplash';
+
+import { splashScreen } from './splashScreen';
+
+jest.mock('react-native-bootsplash', () => ({ hide: jest.fn() }));
+
+it('fades the splash screen out', () => {
+  splashScreen.hide();
+
+  expect(BootSplash.hide).toHaveBeenCalledWith({ fade: true });
+});
