@@ -1,4 +1,5 @@
 import type { components } from '../../src/services/api/schema.generated';
+import { normalizeCode } from '../../src/utils/submission';
 import demo from '../server/demo.json';
 
 type Schemas = components['schemas'];
@@ -35,8 +36,4 @@ function hasDemoCodes({ orgCode = '', teamCode = '' }: Schemas['Submission']): b
   return (
     normalizeCode(orgCode) === demo.organizationCode && normalizeCode(teamCode) === demo.teamCode
   );
-}
-
-function normalizeCode(typedCode: string): string {
-  return typedCode.replace(/[\s\-\u2010-\u2015\u2212]/g, '').toUpperCase();
 }

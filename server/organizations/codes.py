@@ -7,8 +7,8 @@ CODE_ALPHABET = "23456789ACDEFHJKMNPQRTVWXY"
 ORGANIZATION_CODE_LENGTH = 6
 TEAM_CODE_LENGTH = 8
 
-# Phone keyboards and word processors replace a typed hyphen with other dashes.
-_SEPARATOR_PATTERN = re.compile(r"[\s\-\u2010-\u2015\u2212]")
+# Phone keyboards replace a hyphen with other dashes, and pasted text has invisible separators.
+_SEPARATOR_PATTERN = re.compile(r"[\s\-\u00ad\u200b\u2010-\u2015\u2212]")
 _CODE_PATTERN = re.compile(f"[{CODE_ALPHABET}]+")
 
 

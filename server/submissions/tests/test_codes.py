@@ -15,7 +15,7 @@ def assert_unknown_code(response):
     assert not Receipt.objects.exists()
 
 
-@pytest.mark.parametrize("separator", ["", " ", "-", " - ", "\n", "\u00a0", "\u2013", "\u2014"])
+@pytest.mark.parametrize("separator", ["", " ", "-", " - ", "\n", "\u00a0", "\u200b", "\u2013"])
 def test_codes_ignore_case_spaces_and_dashes(team_code, separator):
     payload = create_company_payload(team_code)
     for field_name in ("orgCode", "teamCode"):
