@@ -1,0 +1,29 @@
+import { addPad, addWind, PROGRESSIONS } from '../audio/ambience';
+import { addBreath, addLowBell } from '../audio/signals';
+import { type Clip, type Composition, getNamedCues, splitInterval } from '../catalog';
+
+export function composeEveningBreathing(clip: Clip): Composition {
+  const cues = getNamedCues(clip, [
+    'intro',
+    'inhale',
+    'exhale',
+    'repeat',
+    'belly',
+    'thoughts',
+    'release',
+    'unfinished',
+    'anticipation',
+    'outro',
+  ]);
+  const breathing = { start: cues.inhale.start, end: cues.outro.start };
+  const breathCount = (breathing.end - breathing.start) / (cues.exhale.end - cues.inhale.start);
+  return {
+    addAudio(track) {
+      addPad(track, PROGRESSIONS.low, 0.02);
+      addWind(track, 0.05);
+      addLowBell(track, cues.intro.start + 2);
+      splitInterval(breathing, breathCount).forEach(breath => addBreath(track, breath));
+      addLowBell(track, cues.outro.start);
+    },
+  };
+}

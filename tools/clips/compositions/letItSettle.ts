@@ -1,0 +1,47 @@
+import { addPad, addWind, PROGRESSIONS } from '../audio/ambience';
+import { addBreath, addLowBell, addTick } from '../audio/signals';
+import { NOTES } from '../audio/synthesis';
+import type { Track } from '../audio/track';
+import {
+  type Clip,
+  type Composition,
+  getNamedCues,
+  type Interval,
+  splitInterval,
+  trimInterval,
+} from '../catalog';
+
+const COUNTDOWN_NOTES = [NOTES.B5, NOTES.A5, NOTES.Fs5, NOTES.E5, NOTES.D5];
+
+function addCountdown(track: Track, cue: Interval, count: number): void {
+  const counting = trimInterval(cue, 5);
+  const stepSeconds = (counting.end - counting.start) / count;
+  COUNTDOWN_NOTES.slice(-count).forEach((note, index) => {
+    addTick(track, counting.start + index * stepSeconds, note, 0.055);
+  });
+}
+
+export function composeLetItSettle(clip: Clip): Composition {
+  const cues = getNamedCues(clip, [
+    'intro',
+    'feet',
+    'feeling',
+    'sight',
+    'touch',
+    'hearing',
+    'breaths',
+    'statement',
+    'outro',
+  ]);
+  return {
+    addAudio(track) {
+      addPad(track, PROGRESSIONS.warm, 0.02);
+      addWind(track, 0.07);
+      clip.cueStartSeconds.slice(1).forEach(start => addLowBell(track, start));
+      addCountdown(track, cues.sight, 5);
+      addCountdown(track, cues.touch, 4);
+      addCountdown(track, cues.hearing, 3);
+      splitInterval(trimInterval(cues.breaths, 4), 2).forEach(breath => addBreath(track, breath));
+    },
+  };
+}
