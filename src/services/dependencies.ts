@@ -41,6 +41,8 @@ export interface MediaViewProps {
   onBuffer(isBuffering: boolean): void;
   /** The system paused playback, for example for a call or unplugged headphones. */
   onInterrupt(): void;
+  /** The user resumed playback from the lock screen. */
+  onResume(): void;
   onEnd(): void;
   onError(): void;
 }
@@ -58,6 +60,8 @@ export interface Dependencies {
   screenReader: { focus(element: HostInstance): void; announce(message: string): void };
   /** Themes what the system draws: the keyboard, system bars and text selection menus. */
   applyAppearance(appearance: 'system' | 'light' | 'dark'): void;
+  /** True on a phone. Without the native animation module, requesting it logs a warning. */
+  hasNativeAnimationDriver: boolean;
   LinearGradient: ComponentType<LinearGradientProps>;
   MediaView: ComponentType<MediaViewProps>;
 }

@@ -31,6 +31,7 @@ function renderMediaView(overrides: Partial<MediaViewProps> = {}) {
     onProgress: jest.fn(),
     onBuffer: jest.fn(),
     onInterrupt: jest.fn(),
+    onResume: jest.fn(),
     onEnd: jest.fn(),
     onError: jest.fn(),
     ...overrides,
@@ -140,6 +141,14 @@ describe('interruptions', () => {
     jest.advanceTimersByTime(INTERRUPT_DELAY_MS);
 
     expect(props.onInterrupt).not.toHaveBeenCalled();
+  });
+
+  it('reports playback that the lock screen resumed', () => {
+    const { props, videoProps } = renderMediaView({ paused: true });
+
+    videoProps.onPlaybackStateChanged({ isPlaying: true, isSeeking: false });
+
+    expect(props.onResume).toHaveBeenCalledTimes(1);
   });
 
   it('reports nothing after unmounting', () => {

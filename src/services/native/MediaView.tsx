@@ -5,10 +5,8 @@ import Video, {
   type VideoRef,
 } from 'react-native-video';
 
+import { REQUEST_HEADERS } from '../api/requestHeaders';
 import type { MediaViewProps } from '../dependencies';
-
-// The players' defaults name the device type, the system version and the user's language.
-const REQUEST_HEADERS = { 'User-Agent': 'Leeway', 'Accept-Language': 'en' };
 
 // The lock screen shows this title. A clip's own title would reveal a development field.
 const LOCK_SCREEN_METADATA = { title: 'Leeway' };
@@ -25,6 +23,7 @@ export function MediaView({
   onProgress,
   onBuffer,
   onInterrupt,
+  onResume,
   onEnd,
   onError,
 }: MediaViewProps): ReactElement {
@@ -56,6 +55,8 @@ export function MediaView({
     cancelInterrupt();
     if (!paused && !isPlaying && !isSeeking) {
       interruptTimeoutId.current = setTimeout(onInterrupt, INTERRUPT_DELAY_MS);
+    } else if (paused && isPlaying) {
+      onResume();
     }
   }
 

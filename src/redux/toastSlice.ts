@@ -1,0 +1,16 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+export type ToastMessage = 'writeFailed' | 'linkFailed';
+
+const initialState: { message: ToastMessage | null } = { message: null };
+
+export const toastSlice = createSlice({
+  name: 'toast',
+  initialState,
+  reducers: {
+    showToast: (_, action: PayloadAction<ToastMessage>) => ({ message: action.payload }),
+    hideToast: () => initialState,
+  },
+});
+
+export const { showToast, hideToast } = toastSlice.actions;
