@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from './Icon';
+import { Check } from './icons';
+import { createStylesHook } from './theme/ThemeProvider';
+import { radius } from './theme/tokens';
+
+interface SelectionMarkProps {
+  checked: boolean;
+  shape: 'circle' | 'square';
+  size?: number;
+}
+
+export function SelectionMark({ checked, shape, size = 24 }: SelectionMarkProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View
+      style={[styles.mark, styles[shape], { width: size, height: size }, checked && styles.checked]}
+    >
+      {checked && <Icon glyph={Check} size={size * 0.6} color="onPrimary" strokeWidth={2.5} />}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  mark: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1.5,
+    borderColor: colors.controlBorder,
+  },
+  circle: { borderRadius: radius.pill },
+  square: { borderRadius: 8 },
+  checked: { backgroundColor: colors.primary, borderColor: colors.primary },
+}));

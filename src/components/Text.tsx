@@ -1,0 +1,53 @@
+import type { ReactElement, Ref } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+
+import { useTheme } from './theme/ThemeProvider';
+import { typography, type ColorName } from './theme/tokens';
+
+type Variant = keyof typeof typography;
+
+// As in the platforms' own apps, these grow less, or single words would outgrow their space.
+const MAX_FONT_SCALES: Partial<Record<Variant, number>> = {
+  display: 1.4,
+  title: 1.5,
+  heading: 1.8,
+  tab: 1.1,
+};
+
+interface TextProps extends NativeTextProps {
+  ref?: Ref<NativeText>;
+  variant?: Variant;
+  color?: ColorName;
+  centered?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  centered = false,
+  style,
+  ...props
+}: TextProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      style={[
+        variantStyles[variant],
+        styles.base,
+        { color: colors[color] },
+        centered && styles.centered,
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const variantStyles = StyleSheet.create(typography);
+
+const styles = StyleSheet.create({
+  // Text in a row wraps only if it may shrink.
+  base: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
+  centered: { textAlign: 'center' },
+});

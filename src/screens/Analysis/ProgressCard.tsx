@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { AssessmentFlow } from '../../components/assessment/useAssessmentFlow';
+import { Button } from '../../components/Button';
+import { Icon } from '../../components/Icon';
+import { ArrowRight, Check } from '../../components/icons';
+import { Column, Row } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { createStylesHook } from '../../components/theme/ThemeProvider';
+import { radius, spacing } from '../../components/theme/tokens';
+import { useContent } from '../../services/content/ContentContext';
+import { useFormatters } from '../../services/localization/LocalizationProvider';
+import { calculateProgress, isBlockDone } from '../../utils/assessment';
+import { ProgressRing } from './ProgressRing';
+
+export function ProgressCard({ flow }: { flow: AssessmentFlow }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { blocks } = useContent();
+  const { formatDate } = useFormatters();
+  const { phase, assessment, responses } = flow;
+
+  const progress = calculateProgress(
+    blocks.flatMap(block => block.items),
+    responses,
+  );
+  const percent = Math.floor((100 * progress.responseCount) / progress.itemCount);
+  const detail = t(`analysis.${phase}.detail`, {
+    doneCount: blocks.filter(block => isBlockDone(block, responses)).length,
+    minutes: progress.remainingMinutes,
+    date: assessment?.status === 'completed' && formatDate(assessment.completedLocalTime),
+  });
+
+  return (
+    <Column gap="md" style={styles.card}>
+      <Row gap="md">
+        <ProgressRing percent={percent} size={64} color="onPrimary" trackColor="onPrimaryTrack">
+          {progress.status === 'done' ? (
+            <Icon glyph={Check} size={26} color="onPrimary" />
+          ) : (
+            <Text variant="bodyStrong" color="onPrimary" maxFontSizeMultiplier={1.2}>
+              {t('common.percent', { percent })}
+            </Text>
+          )}
+        </ProgressRing>
+        <Column style={styles.labels}>
+          <Text variant="heading" color="onPrimary" role="heading">
+            {t(`analysis.${phase}.title`)}
+          </Text>
+          <Text variant="caption" color="onPrimary">
+            {detail}
+          </Text>
+        </Column>
+      </Row>
+      <Button
+        variant="inverse"
+        label={t(`analysis.${phase}.action`)}
+        trailingGlyph={ArrowRight}
+        onPress={flow.proceed}
+      />
+    </Column>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  card: { padding: spacing.lg, borderRadius: radius.hero, backgroundColor: colors.primary },
+  labels: { flex: 1, gap: 2 },
+}));

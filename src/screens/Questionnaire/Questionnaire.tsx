@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { ProgressBar } from '../../components/ProgressBar';
+import { Header } from '../../components/screen/Header';
+import { Screen } from '../../components/screen/Screen';
+import { Column, Row } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { RESPONSE_VALUES } from '../../utils/assessment';
+import { ItemPrompt } from './ItemPrompt';
+import { ResponseOption } from './ResponseOption';
+import { useQuestionnaire, type QuestionnaireOptions } from './useQuestionnaire';
+
+export function Questionnaire(props: QuestionnaireOptions): ReactElement {
+  const { t } = useTranslation();
+  const { item, itemIndex, selectedValue, selectValue, goToPrevious, goToNext } =
+    useQuestionnaire(props);
+  const itemCount = props.block.items.length;
+  const position = t('questionnaire.position', { itemNumber: itemIndex + 1, itemCount });
+
+  return (
+    <Screen
+      scrollResetKey={item.id}
+      header={<Header title={props.block.title} dismissAction="close" />}
+      footer={
+        <Row gap="md">
+          <Button
+            variant="secondary"
+            label={t('common.back')}
+            disabled={itemIndex === 0}
+            onPress={goToPrevious}
+            style={styles.back}
+          />
+          <Button
+            label={t(itemIndex === itemCount - 1 ? 'questionnaire.finish' : 'questionnaire.next')}
+            disabled={selectedValue === undefined}
+            onPress={goToNext}
+            style={styles.next}
+          />
+        </Row>
+      }
+    >
+      <Column gap="sm">
+        <ProgressBar fraction={(itemIndex + 1) / itemCount} />
+        <Text variant="label" color="textMuted">
+          {position}
+        </Text>
+      </Column>
+      <ItemPrompt key={item.id} text={item.text} position={position} />
+      <Column gap="sm" role="radiogroup" aria-label={item.text}>
+        {RESPONSE_VALUES.map(value => (
+          <ResponseOption
+            key={value}
+            value={value}
+            checked={value === selectedValue}
+            onSelect={selectValue}
+          />
+        ))}
+      </Column>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  back: { flexGrow: 1, paddingHorizontal: 12 },
+  next: { flexGrow: 3, flexShrink: 1, paddingHorizontal: 12 },
+});

@@ -1,0 +1,86 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
+
+import { useFinishAssessment } from '../../components/assessment/useFinishAssessment';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../components/theme/tokens';
+import { useDependencies } from '../../services/dependencies';
+import { useSaveResponse } from '../../services/queries/responses';
+import { findResumeIndex, isBlockDone } from '../../utils/assessment';
+import type { Responses, ResponseValue } from '../../utils/assessment';
+import type { Block, Item } from '../../utils/content';
+
+export interface QuestionnaireOptions {
+  assessmentId: string;
+  block: Block;
+  responses: Responses;
+}
+
+interface QuestionnaireState {
+  item: Item;
+  itemIndex: number;
+  selectedValue: ResponseValue | undefined;
+  selectValue(value: ResponseValue): void;
+  goToPrevious(): void;
+  goToNext(): void;
+}
+
+export function useQuestionnaire({
+  assessmentId,
+  block,
+  responses,
+}: QuestionnaireOptions): QuestionnaireState {
+  const navigation = useNavigation();
+  const { haptics, clock } = useDependencies();
+  const { mutateAsync: saveResponse, isPending, variables } = useSaveResponse(assessmentId);
+  const finishAssessment = useFinishAssessment();
+  const [itemIndex, setItemIndex] = useState(() => findResumeIndex(block, responses));
+  // Reset by an answer, so that only two presses of Next in a row count as a double tap.
+  const lastNextTimeMs = useRef(-Infinity);
+
+  const item = block.items[itemIndex];
+  if (!item) {
+    throw new RangeError(`itemIndex must be below ${block.items.length}, received ${itemIndex}`);
+  }
+
+  const selectValue = useCallback(
+    (value: ResponseValue) => {
+      lastNextTimeMs.current = -Infinity;
+      haptics.playSelection();
+      // The user may have moved on before the write fails, so return to this item.
+      saveResponse({ itemId: item.id, value }).catch(() => setItemIndex(itemIndex));
+    },
+    [haptics, saveResponse, item.id, itemIndex],
+  );
+
+  const finishBlock = (): void =>
+    finishAssessment(assessmentId, storedResponses => {
+      if (isBlockDone(block, storedResponses)) {
+        const params = { assessmentId, blockId: block.id };
+        navigation.dispatch(StackActions.replace('BlockFeedback', params));
+      } else {
+        setItemIndex(findResumeIndex(block, storedResponses));
+      }
+    });
+
+  const goToNext = (): void => {
+    const timeMs = clock.now().getTime();
+    if (Math.abs(timeMs - lastNextTimeMs.current) < DOUBLE_TAP_INTERVAL_MS) {
+      return;
+    }
+    lastNextTimeMs.current = timeMs;
+    if (itemIndex < block.items.length - 1) {
+      setItemIndex(itemIndex + 1);
+    } else {
+      finishBlock();
+    }
+  };
+
+  const goToPrevious = (): void => {
+    lastNextTimeMs.current = -Infinity;
+    setItemIndex(itemIndex - 1);
+  };
+
+  const isSavingItem = isPending && variables.itemId === item.id;
+  const selectedValue = isSavingItem ? variables.value : responses[item.id];
+  return { item, itemIndex, selectedValue, selectValue, goToPrevious, goToNext };
+}

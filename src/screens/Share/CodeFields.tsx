@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { Controller, useFormState, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Column, Row } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { TextField } from '../../components/TextField';
+import { useAnnouncement } from '../../components/useAnnouncement';
+import { normalizeCode } from '../../utils/submission';
+import type { ShareValues } from './useShareForm';
+
+const CODE_NAMES = ['orgCode', 'teamCode'] as const;
+const MAX_CODE_INPUT_LENGTH = 40;
+
+interface CodeFieldsProps {
+  control: Control<ShareValues>;
+  disabled: boolean;
+}
+
+export function CodeFields({ control, disabled }: CodeFieldsProps): ReactElement {
+  const { t } = useTranslation();
+  const { errors } = useFormState({ control });
+  const reservedMessage = errors.root?.teamCodeReserved?.message;
+  useAnnouncement(reservedMessage ?? errors.orgCode?.message ?? errors.teamCode?.message ?? null);
+
+  return (
+    <Column gap="sm">
+      <Row wrap alignTop gap="md">
+        {CODE_NAMES.map(name => (
+          <Controller
+            key={name}
+            name={name}
+            control={control}
+            // Only presence is checked: the server alone knows which codes exist.
+            rules={{
+              validate: (code, { company }) =>
+                !company || normalizeCode(code) !== '' || t(`share.${name}.required`),
+            }}
+            render={({ field, fieldState }) => (
+              <TextField
+                label={t(`share.${name}.label`)}
+                value={field.value}
+                onChangeText={field.onChange}
+                error={fieldState.error?.message}
+                readOnly={disabled}
+                maxLength={MAX_CODE_INPUT_LENGTH}
+                autoCapitalize="characters"
+                autoComplete="off"
+                autoCorrect={false}
+                spellCheck={false}
+                style={styles.field}
+              />
+            )}
+          />
+        ))}
+      </Row>
+      {reservedMessage !== undefined && (
+        <Text variant="caption" color="danger" role="alert">
+          {reservedMessage}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { flexGrow: 1, flexBasis: 140 },
+});

@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { Lock } from '../../components/icons';
+import { Notice } from '../../components/Notice';
+import { OperatorNotice } from '../../components/OperatorNotice';
+import { Screen } from '../../components/screen/Screen';
+import { Section } from '../../components/Section';
+import { Text } from '../../components/Text';
+import type { Server } from '../../services/dependencies';
+import { useIsSending } from '../../services/queries/submissions';
+import type { Results } from '../../utils/results';
+import { canConsent, findSubmission, TARGETS, type Submission } from '../../utils/submission';
+import { ConsentCard } from './ConsentCard';
+import { PayloadPreview } from './PayloadPreview';
+import { StatusCard } from './StatusCard';
+import { StatusHeadline } from './StatusHeadline';
+import { useShareForm } from './useShareForm';
+
+interface ShareFormProps {
+  header: ReactElement;
+  server: Server;
+  results: Results;
+  submissions: Submission[];
+}
+
+export function ShareForm({ header, server, results, submissions }: ShareFormProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { form, payloads, send, attemptCount } = useShareForm(results, submissions);
+  const isSending = useIsSending() || form.formState.isSubmitting;
+  const showsForm = payloads.length > 0 || submissions.every(canConsent);
+
+  return (
+    <Screen
+      header={header}
+      scrollResetKey={attemptCount}
+      footer={
+        showsForm ? (
+          <Button
+            label={t(isSending ? 'share.sending' : 'share.send')}
+            disabled={payloads.length === 0}
+            busy={isSending}
+            onPress={send}
+          />
+        ) : (
+          <Button variant="secondary" label={t('common.done')} onPress={navigation.goBack} />
+        )
+      }
+    >
+      <StatusHeadline submissions={submissions} compact={showsForm} isSending={isSending} />
+      {TARGETS.map(target => {
+        const submission = findSubmission(submissions, target);
+        return submission && !canConsent(submission) ? (
+          <StatusCard
+            key={target}
+            submission={submission}
+            isSending={isSending}
+            onStop={() => form.setValue(target, false)}
+          />
+        ) : (
+          <ConsentCard
+            key={target}
+            target={target}
+            control={form.control}
+            failureReason={submission?.reason}
+            disabled={isSending}
+          />
+        );
+      })}
+      {showsForm && (
+        <Section title={t('share.preview.title')}>
+          {payloads.length === 0 && <Text color="textMuted">{t('share.preview.empty')}</Text>}
+          {payloads.map(payload => (
+            <PayloadPreview key={payload.target} payload={payload} />
+          ))}
+          <Notice glyph={Lock} text={t('share.neverSent')} />
+          <OperatorNotice server={server} />
+        </Section>
+      )}
+    </Screen>
+  );
+}

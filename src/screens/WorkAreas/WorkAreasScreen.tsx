@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ArticleList } from '../../components/ArticleList';
+import { Header } from '../../components/screen/Header';
+import { Screen } from '../../components/screen/Screen';
+import { Text } from '../../components/Text';
+import { useContent } from '../../services/content/ContentContext';
+
+export function WorkAreasScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { articles } = useContent();
+  return (
+    <Screen header={<Header title={t('tabs.Info')} />}>
+      <Text variant="title" role="heading">
+        {t('workAreas.title')}
+      </Text>
+      <Text color="textMuted">{t('workAreas.lead')}</Text>
+      <ArticleList articles={articles.filter(article => article.group === 'block')} />
+    </Screen>
+  );
+}
