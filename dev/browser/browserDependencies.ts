@@ -1,0 +1,43 @@
+import axios from 'axios';
+
+import { createIntakeClient } from '../../src/services/api/intakeClient';
+import type { Dependencies, Server } from '../../src/services/dependencies';
+import { openBrowserDatabase } from './browserDatabase';
+import { CssLinearGradient } from './CssLinearGradient';
+import { getFault } from './faults';
+import { HtmlMediaView } from './HtmlMediaView';
+
+// A browser forbids the client's User-Agent header. XMLHttpRequest logs an error; fetch omits it.
+axios.defaults.adapter = 'fetch';
+
+const localServer: Server = {
+  intakeClient: createIntakeClient({ baseUrl: location.origin }),
+  mediaBaseUrl: `${location.origin}/media`,
+  operatorName: 'Local development server',
+  privacyPolicyUrl: location.origin,
+};
+
+export const browserDependencies: Dependencies = {
+  openDatabase: openBrowserDatabase,
+  server: getFault() === 'noServer' ? null : localServer,
+  networkMonitor: { isConnected: async () => navigator.onLine },
+  haptics: { playSelection() {} },
+  clock: { now: () => new Date() },
+  getDeviceLocale: () => ({
+    languageTags: [...navigator.languages],
+    regionCode: new Intl.Locale(navigator.language).maximize().region ?? '',
+  }),
+  splashScreen: { hide() {} },
+  screenReader: {
+    focus(element) {
+      const htmlElement = element as unknown as HTMLElement;
+      htmlElement.tabIndex = -1;
+      htmlElement.focus({ preventScroll: true });
+    },
+    announce() {},
+  },
+  applyAppearance() {},
+  hasNativeAnimationDriver: false,
+  LinearGradient: CssLinearGradient,
+  MediaView: HtmlMediaView,
+};

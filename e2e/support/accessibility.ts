@@ -1,0 +1,72 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+
+export async function expectNoAxeViolations(page: Page): Promise<void> {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  const findings = violations.flatMap(({ id, nodes }) =>
+    nodes.map(node => `${id}: ${node.html.slice(0, 200)}\n${node.failureSummary}`),
+  );
+  expect(findings).toEqual([]);
+}
+
+/** Doubles font size and line height of all text on the page. Call it once per page state. */
+export async function doubleTextSize(page: Page): Promise<void> {
+  await page.evaluate(() => {
+    const elements = [...document.body.querySelectorAll<HTMLElement>('*')];
+    const sizes = elements.map(element => {
+      const { fontSize, lineHeight } = getComputedStyle(element);
+      return { element, fontSize, lineHeight };
+    });
+    for (const { element, fontSize, lineHeight } of sizes) {
+      element.style.fontSize = `calc(${fontSize} * 2)`;
+      element.style.lineHeight = lineHeight === 'normal' ? lineHeight : `calc(${lineHeight} * 2)`;
+    }
+  });
+}
+
+/** Fails on text that an ancestor cuts off and that no scrolling can bring into view. */
+export async function expectNothingClipped(page: Page): Promise<void> {
+  const clippedTexts = await page.evaluate(() => {
+    const TOLERANCE = 2;
+    const AXES = [
+      { overflow: 'overflowX', start: 'left', end: 'right' },
+      { overflow: 'overflowY', start: 'top', end: 'bottom' },
+    ] as const;
+    const MIN_SCROLL_VIEWPORT_SIZE = 48;
+
+    function isClipped(element: Element, rect: DOMRect, axis: (typeof AXES)[number]): boolean {
+      const overflow = getComputedStyle(element)[axis.overflow];
+      const bounds = element.getBoundingClientRect();
+      if (overflow === 'auto' || overflow === 'scroll') {
+        const isTooSmall = bounds[axis.end] - bounds[axis.start] < MIN_SCROLL_VIEWPORT_SIZE;
+        return isTooSmall || isClipped(element.parentElement!, bounds, axis);
+      }
+      const exceedsBounds =
+        rect[axis.start] < bounds[axis.start] - TOLERANCE ||
+        rect[axis.end] > bounds[axis.end] + TOLERANCE;
+      if (!element.parentElement) {
+        // The page itself may scroll down, but not sideways.
+        return axis.start === 'left' && exceedsBounds;
+      }
+      return (
+        (overflow !== 'visible' && exceedsBounds) || isClipped(element.parentElement, rect, axis)
+      );
+    }
+
+    const texts: string[] = [];
+    const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+    for (let node = walker.nextNode(); node; node = walker.nextNode()) {
+      const parent = node.parentElement!;
+      const range = document.createRange();
+      range.selectNode(node);
+      const rect = range.getBoundingClientRect();
+      // Text for screen readers only is clipped to one pixel on purpose.
+      const isShown = parent.checkVisibility() && parent.getBoundingClientRect().width > 1;
+      if (isShown && node.textContent?.trim() && AXES.some(axis => isClipped(parent, rect, axis))) {
+        texts.push(node.textContent.trim().slice(0, 80));
+      }
+    }
+    return texts;
+  });
+  expect(clippedTexts).toEqual([]);
+}
