@@ -56,9 +56,9 @@ export function addGlide(track: Track, interval: Interval, fromNote: number, toN
   });
 }
 
-/** Adds one breath of `interval`: a rising tone for 40% of it, then a falling tone. */
-export function addBreath(track: Track, { start, end }: Interval): void {
-  const exhaleStart = interpolateNumber(start, end, 0.4);
+/** Adds one breath of `interval`: a rising tone for `inhaleSeconds`, then a falling tone. */
+export function addBreath(track: Track, { start, end }: Interval, inhaleSeconds: number): void {
+  const exhaleStart = start + inhaleSeconds;
   addGlide(track, { start, end: exhaleStart }, NOTES.D4, NOTES.A4);
   addGlide(track, { start: exhaleStart, end }, NOTES.A4, NOTES.D4);
 }

@@ -15,6 +15,7 @@ export function composeEveningBreathing(clip: Clip): Composition {
     'anticipation',
     'outro',
   ]);
+  const inhaleSeconds = cues.inhale.end - cues.inhale.start;
   const breathing = { start: cues.inhale.start, end: cues.outro.start };
   const breathCount = (breathing.end - breathing.start) / (cues.exhale.end - cues.inhale.start);
   return {
@@ -22,7 +23,9 @@ export function composeEveningBreathing(clip: Clip): Composition {
       addPad(track, PROGRESSIONS.low, 0.02);
       addWind(track, 0.05);
       addLowBell(track, cues.intro.start + 2);
-      splitInterval(breathing, breathCount).forEach(breath => addBreath(track, breath));
+      splitInterval(breathing, breathCount).forEach(breath =>
+        addBreath(track, breath, inhaleSeconds),
+      );
       addLowBell(track, cues.outro.start);
     },
   };

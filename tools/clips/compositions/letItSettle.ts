@@ -11,6 +11,7 @@ import {
   trimInterval,
 } from '../catalog';
 
+const INHALE_SECONDS = 4;
 const COUNTDOWN_NOTES = [NOTES.B5, NOTES.A5, NOTES.Fs5, NOTES.E5, NOTES.D5];
 
 function addCountdown(track: Track, cue: Interval, count: number): void {
@@ -41,7 +42,9 @@ export function composeLetItSettle(clip: Clip): Composition {
       addCountdown(track, cues.sight, 5);
       addCountdown(track, cues.touch, 4);
       addCountdown(track, cues.hearing, 3);
-      splitInterval(trimInterval(cues.breaths, 4), 2).forEach(breath => addBreath(track, breath));
+      splitInterval(trimInterval(cues.breaths, 4), 2).forEach(breath =>
+        addBreath(track, breath, INHALE_SECONDS),
+      );
     },
   };
 }

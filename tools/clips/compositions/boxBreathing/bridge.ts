@@ -46,6 +46,9 @@ export function drawWalker(time: number, walk: Interval, side: number): string {
     fillPath('M-6-9V-19a6 6 0 0 1 12 0V-9Z', isLeft ? COLORS.teal : COLORS.violetDark),
     drawCircle({ x: -0.8, y: -32 }, 5.8, COLORS.ink),
     drawCircle({ x: 0.9, y: -30.4 }, 4.6, isLeft ? COLORS.skinLightShade : COLORS.skinDark),
+    strokePath('M.4-31h.01M3.6-31h.01', COLORS.ink, 1.2),
+    strokePath('M.9-28.6q1.1 1 2.2 0', COLORS.ink, 0.6),
+    strokePath(`M-1-20L${-1 - stride}-12.5`, `${COLORS.ink}55`, 3),
   ]);
 }
 

@@ -33,7 +33,7 @@ export function getPose(time: number, movements: Movements): FigurePose {
     head: {
       yaw: 0.7 * distance,
       pitch: 0.45 * work,
-      eyeOpening: (1 - eyeClosure) * (1 - 0.4 * work),
+      eyeOpening: (1 - eyeClosure) * (1 - 0.4 * work - 0.3 * tracking * Math.max(0, target.y)),
       gaze: {
         x: tracking * target.x * (1 - distance) + 0.9 * distance,
         y: work + tracking * target.y - 0.3 * distance,
