@@ -39,7 +39,7 @@ export default defineConfig({
     {
       // A development build keeps React's warnings, and loads faster than the dev server's modules.
       command: [
-        `NODE_ENV=development npx vite build --mode development --logLevel warn`,
+        `NODE_ENV=development npx vite build --mode development --logLevel error`,
         `npx vite preview --port ${PREVIEW_PORT}`,
       ]
         .map(command => `${command} -c dev/browser/vite.config.mts --outDir "${RUN_DIRECTORY}/app"`)

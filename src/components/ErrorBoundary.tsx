@@ -1,8 +1,13 @@
-import { QueryErrorResetBoundary } from '@tanstack/react-query';
+import { useQueryErrorResetBoundary } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
-import { ErrorBoundary as LibraryErrorBoundary } from 'react-error-boundary';
+import { ErrorBoundary as LibraryErrorBoundary, useErrorBoundary } from 'react-error-boundary';
 
 import { FailureView } from './FailureView';
+
+function Fallback({ header }: { header: ReactNode }): ReactElement {
+  const { resetBoundary } = useErrorBoundary();
+  return <FailureView cause="render" header={header} onRetry={resetBoundary} />;
+}
 
 interface ErrorBoundaryProps {
   /** Shown above the failure, so that the user can leave the screen. */
@@ -12,18 +17,10 @@ interface ErrorBoundaryProps {
 
 /** Catches render errors and failed reads. A retry renders and reads again. */
 export function ErrorBoundary({ fallbackHeader, children }: ErrorBoundaryProps): ReactElement {
+  const { reset } = useQueryErrorResetBoundary();
   return (
-    <QueryErrorResetBoundary>
-      {({ reset }) => (
-        <LibraryErrorBoundary
-          onReset={reset}
-          fallbackRender={({ resetErrorBoundary }) => (
-            <FailureView cause="render" header={fallbackHeader} onRetry={resetErrorBoundary} />
-          )}
-        >
-          {children}
-        </LibraryErrorBoundary>
-      )}
-    </QueryErrorResetBoundary>
+    <LibraryErrorBoundary onReset={reset} fallback={<Fallback header={fallbackHeader} />}>
+      {children}
+    </LibraryErrorBoundary>
   );
 }

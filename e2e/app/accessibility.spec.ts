@@ -1,0 +1,31 @@
+import {
+  doubleTextSize,
+  expectNoAxeViolations,
+  expectNothingClipped,
+} from '../support/accessibility';
+import { test } from './fixtures';
+import { APP_STATES, showState } from './states';
+
+for (const [name, state] of Object.entries(APP_STATES)) {
+  test(`${name} has no axe violation in light or dark`, async ({ app, page }) => {
+    await showState(app, state);
+    await expectNoAxeViolations(page);
+
+    await page.emulateMedia({ colorScheme: 'dark' });
+    await expectNoAxeViolations(page);
+  });
+}
+
+test.describe('in German at 320 × 568', () => {
+  test.use({ locale: 'de-DE', viewport: { width: 320, height: 568 } });
+
+  for (const [name, state] of Object.entries(APP_STATES)) {
+    test(`${name} clips no text at 100% or 200%`, async ({ app, page }) => {
+      await showState(app, state);
+      await expectNothingClipped(page);
+
+      await doubleTextSize(page);
+      await expectNothingClipped(page);
+    });
+  }
+});

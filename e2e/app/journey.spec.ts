@@ -1,0 +1,77 @@
+import { expect } from '@playwright/test';
+
+import { createResponses } from '../../dev/scenarios/seed';
+import type { Item } from '../../src/utils/content';
+import type { AppPage } from './AppPage';
+import { test } from './fixtures';
+
+async function answerItems(app: AppPage, items: Item[]): Promise<void> {
+  const responses = createResponses(app.content, { time_pressure: 4.5, colleague_support: 5 });
+  for (const item of items) {
+    const options = app.page.getByRole('radiogroup', { name: item.text }).getByRole('radio');
+    await options.nth(responses[item.id]! - 1).click();
+    await app.press(/^(Next|Finish)$/);
+  }
+}
+
+test('a new user gets from Welcome to Results, across a reload and with a clean console', async ({
+  app,
+  page,
+}) => {
+  const consoleProblems: string[] = [];
+  page.on('pageerror', error => consoleProblems.push(error.message));
+  page.on('console', message => {
+    if (['error', 'warning'].includes(message.type())) {
+      consoleProblems.push(message.text());
+    }
+  });
+  const [firstBlock, secondBlock, ...laterBlocks] = app.content.blocks;
+
+  await page.goto('/');
+  await app.press('Get started');
+  await app.press(/^Start$/);
+  await answerItems(app, firstBlock!.items);
+  await page.getByRole('textbox').fill('Too many things at once');
+  await app.press('Next block');
+  await answerItems(app, secondBlock!.items.slice(0, 10));
+  await app.press('Close');
+  await expect(app.findText('In progress · 10 of 20')).toBeVisible();
+
+  await page.reload();
+  await app.press('Continue');
+  await expect(app.findText('Item 11 of 20')).toBeVisible();
+  await answerItems(app, secondBlock!.items.slice(10));
+  await expect(app.find('Time pressure', 'heading')).toBeVisible();
+  for (const block of laterBlocks) {
+    await app.press('Next block');
+    await answerItems(app, block.items);
+  }
+  await app.press('See your results');
+
+  await expect(app.find('Your main focus: High time pressure', 'heading')).toBeVisible();
+  await expect(app.findText('Too many things at once')).toBeVisible();
+  expect(consoleProblems).toEqual([]);
+});
+
+test('a double click on Next advances one item', async ({ app }) => {
+  await app.launch('allAnswered');
+  await app.openBlock('work_content');
+  await app.press('Change my answers');
+
+  await app.find(/^Next$/).dblclick();
+
+  await expect(app.findText('Item 2 of 16')).toBeVisible();
+});
+
+test('the focused field stays visible when a keyboard shrinks the viewport', async ({
+  app,
+  page,
+}) => {
+  await app.launch('halfAnswered');
+  await app.openBlock('work_content');
+  await page.getByRole('textbox').focus();
+
+  await page.setViewportSize({ width: 390, height: 420 });
+
+  await expect(page.getByRole('textbox')).toBeInViewport({ ratio: 1 });
+});

@@ -1,0 +1,30 @@
+import { MOTION_DURATION_MS } from '../../../src/components/theme/tokens';
+import type { AppPage } from '../AppPage';
+import { ANALYSIS_STATES } from './analysis';
+import type { AppState } from './AppState';
+import { INFO_STATES } from './info';
+import { MEASURES_STATES } from './measures';
+import { RESULTS_STATES } from './results';
+import { SHARE_STATES } from './share';
+
+/** Every screen and state. Screenshots and the accessibility tests both run through this list. */
+export const APP_STATES: Record<string, AppState> = {
+  ...ANALYSIS_STATES,
+  ...RESULTS_STATES,
+  ...MEASURES_STATES,
+  ...SHARE_STATES,
+  ...INFO_STATES,
+};
+
+export async function showState(
+  app: AppPage,
+  { scenario, reach }: AppState,
+  launchOptions?: Parameters<AppPage['launch']>[1],
+): Promise<void> {
+  await app.launch(scenario, launchOptions);
+  await reach?.(app);
+  await app.page.getByRole('heading').first().waitFor();
+  await app.page.evaluate(() => document.fonts.ready);
+  // JavaScript drives the preview's animations, so the browser has no event for their end.
+  await app.page.waitForTimeout(3 * MOTION_DURATION_MS);
+}
