@@ -1,5 +1,6 @@
 """Settings from environment variables, with production defaults. See docs/server.md."""
 
+from datetime import timedelta
 from pathlib import Path
 
 import django_stubs_ext
@@ -18,7 +19,6 @@ SECRET_KEY = env.str("LEEWAY_SECRET_KEY")
 ALLOWED_HOSTS = env.list("LEEWAY_ALLOWED_HOSTS")
 DEBUG = env.bool("LEEWAY_DEBUG", default=False)
 TIME_ZONE = env.str("LEEWAY_TIME_ZONE", default="UTC")
-LANGUAGE_CODE = "en-gb"
 ROOT_URLCONF = "config.urls"
 
 INSTALLED_APPS = [
@@ -30,20 +30,28 @@ INSTALLED_APPS = [
     "django.contrib.staticfiles",
     "rest_framework",
     "drf_spectacular",
+    "axes",
+    "accounts",
     "clips",
     "organizations",
+    "reports",
+    "research",
     "submissions",
+    "surveys",
+    "ui",
 ]
 
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
     "whitenoise.middleware.WhiteNoiseMiddleware",
     "django.contrib.sessions.middleware.SessionMiddleware",
+    "config.middleware.PageLocaleMiddleware",
     "django.middleware.common.CommonMiddleware",
     "django.middleware.csrf.CsrfViewMiddleware",
     "django.contrib.auth.middleware.AuthenticationMiddleware",
     "django.contrib.messages.middleware.MessageMiddleware",
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
+    "axes.middleware.AxesMiddleware",
 ]
 
 TEMPLATES = [
@@ -60,17 +68,39 @@ TEMPLATES = [
     },
 ]
 
+# Languages
+
+LANGUAGE_CODE = "en-gb"
+LANGUAGES = [("en-gb", "English"), ("de", "Deutsch")]
+LANGUAGE_COOKIE_AGE = 365 * 24 * 60 * 60
+LOCALE_PATHS = [BASE_DIR / "locale"]
+FORMAT_MODULE_PATH = "config.formats"
+USE_THOUSAND_SEPARATOR = True
+
 # Security
 
 HTTPS_ONLY = env.bool("LEEWAY_HTTPS_ONLY", default=True)
 SECURE_SSL_REDIRECT = HTTPS_ONLY
 SESSION_COOKIE_SECURE = HTTPS_ONLY
 CSRF_COOKIE_SECURE = HTTPS_ONLY
+LANGUAGE_COOKIE_SECURE = HTTPS_ONLY
 SECURE_REDIRECT_EXEMPT = [r"^health$"]
 SECURE_PROXY_SSL_HEADER = ("HTTP_X_FORWARDED_PROTO", "https")
 SECURE_HSTS_SECONDS = 365 * 24 * 60 * 60
 SECURE_HSTS_INCLUDE_SUBDOMAINS = True
 SECURE_HSTS_PRELOAD = True
+
+# Accounts
+
+LOGIN_URL = "accounts:sign_in"
+LOGIN_REDIRECT_URL = "accounts:home"
+LOGOUT_REDIRECT_URL = "accounts:sign_in"
+SESSION_COOKIE_AGE = 12 * 60 * 60
+
+AUTHENTICATION_BACKENDS = [
+    "axes.backends.AxesStandaloneBackend",
+    "django.contrib.auth.backends.ModelBackend",
+]
 
 AUTH_PASSWORD_VALIDATORS = [
     {"NAME": "django.contrib.auth.password_validation.UserAttributeSimilarityValidator"},
@@ -78,6 +108,23 @@ AUTH_PASSWORD_VALIDATORS = [
     {"NAME": "django.contrib.auth.password_validation.CommonPasswordValidator"},
     {"NAME": "django.contrib.auth.password_validation.NumericPasswordValidator"},
 ]
+
+AXES_HANDLER = "accounts.lockout.UsernameOnlyHandler"
+AXES_FAILURE_LIMIT = 5
+AXES_COOLOFF_TIME = timedelta(minutes=15)
+AXES_RESET_ON_SUCCESS = True
+AXES_RESET_COOL_OFF_ON_FAILURE_DURING_LOCKOUT = False
+AXES_DISABLE_ACCESS_LOG = True
+AXES_LOCKOUT_CALLABLE = "accounts.views.show_lockout"
+# Colleagues share one client address, and the server stores none. W006 asks for the address.
+AXES_LOCKOUT_PARAMETERS = ["username"]
+SILENCED_SYSTEM_CHECKS = ["axes.W006"]
+
+# Email
+
+vars().update(env.email_url("LEEWAY_EMAIL_URL", default="smtp://localhost:25"))
+DEFAULT_FROM_EMAIL = env.str("LEEWAY_EMAIL_FROM", default=f"Leeway <leeway@{ALLOWED_HOSTS[0]}>")
+EMAIL_TIMEOUT = 10
 
 # Database
 
@@ -112,7 +159,7 @@ CACHES = {
 # Files
 
 STATIC_URL = "static/"
-STATIC_ROOT: Path | None = BASE_DIR / "build" / "static"
+STATIC_ROOT = env.str("LEEWAY_STATIC_DIRECTORY", default=str(BASE_DIR / "build" / "static"))
 
 STORAGES = {
     "clips": {
@@ -161,5 +208,7 @@ LOGGING = {
         "django": {"handlers": []},
         # A warning for each 4xx response would record when someone tried to submit.
         "django.request": {"level": "ERROR"},
+        # Its warnings describe the client of each failed sign-in.
+        "axes": {"level": "ERROR"},
     },
 }

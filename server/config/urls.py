@@ -1,5 +1,6 @@
 from django.contrib import admin
-from django.urls import path
+from django.urls import include, path
+from django.views.i18n import set_language
 
 from clips.views import ClipView
 from config.health import HealthView
@@ -14,4 +15,9 @@ urlpatterns = [
     path("media/<path:mediaRef>", ClipView.as_view()),
     path("health", HealthView.as_view()),
     path("admin/", admin.site.urls),
+    path("language/", set_language, name="set_language"),
+    path("surveys/", include("surveys.urls")),
+    path("reports/", include("reports.urls")),
+    path("research/", include("research.urls")),
+    path("", include("accounts.urls")),
 ]

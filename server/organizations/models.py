@@ -1,5 +1,6 @@
 from datetime import date, timedelta
 
+from django.conf import settings
 from django.core.exceptions import ValidationError
 from django.db import models
 from django.utils import timezone
@@ -122,3 +123,47 @@ class TeamCode(models.Model):
 
     def __str__(self) -> str:
         return self.code
+
+
+class Role(models.TextChoices):
+    COORDINATOR = "coordinator"
+    READER = "reader"
+
+
+class Membership(models.Model):
+    """A user's access to one organization."""
+
+    user = models.OneToOneField(settings.AUTH_USER_MODEL, models.CASCADE, related_name="membership")
+    organization = models.ForeignKey(
+        Organization, models.CASCADE, related_name="memberships", verbose_name="organisation"
+    )
+    role = models.CharField(
+        max_length=11,
+        choices=Role,
+        help_text="A coordinator runs surveys and sees all reports. A reader sees reports only.",
+    )
+    # SET_NULL would give the reader of a deleted team access to the whole organization.
+    team = models.ForeignKey(
+        Team,
+        models.CASCADE,
+        null=True,
+        blank=True,
+        related_name="memberships",
+        help_text="Limits a reader to this team. Leave it empty for the whole organisation.",
+    )
+
+    class Meta:
+        constraints = [
+            models.CheckConstraint(
+                name="team_only_for_reader",
+                condition=models.Q(role=Role.READER) | models.Q(team__isnull=True),
+                violation_error_message="Only a reader can be limited to a team.",
+            ),
+        ]
+
+    def __str__(self) -> str:
+        return f"{self.get_role_display()} of {self.team or self.organization}"
+
+    def clean(self) -> None:
+        if self.team is not None and self.team.organization_id != self.organization_id:
+            raise ValidationError({"team": "Choose a team of the selected organisation."})

@@ -5,12 +5,14 @@ from dataclasses import dataclass
 from pathlib import Path
 from typing import Literal
 
+ScaleKind = Literal["resource", "demand"]
+
 
 @dataclass(frozen=True)
 class Scale:
     id: str
     block_id: str
-    kind: Literal["resource", "demand"]
+    kind: ScaleKind
     is_personal: bool
 
 

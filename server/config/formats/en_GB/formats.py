@@ -1,0 +1,2 @@
+# Django's British format abbreviates the month, unlike its German one.
+DATE_FORMAT = "j F Y"

@@ -1,0 +1,13 @@
+{% extends "ui/message_page.html" %}
+{% load i18n static %}
+
+{% block title %}{% translate "This form has expired" %}{% endblock %}
+{% block illustration %}{% static 'ui/images/hourglass.svg' %}{% endblock %}
+
+{% block message %}
+  <h1>{% translate "This form has expired" %}</h1>
+  <p class="muted">{% translate "Nothing was changed. Allow cookies for this site, reload the page and try again." %}</p>
+{% endblock %}
+
+{# Django renders this page without the request, which the language form needs. #}
+{% block footer %}{% endblock %}
