@@ -10,10 +10,11 @@ from demo_submissions import (
     create_company_submissions,
     create_research_submissions,
 )
-from django.contrib.auth.models import Permission, User
+from django.contrib.auth.models import Permission
 from django.db import transaction
 from django.utils import timezone
 
+from accounts.models import User
 from organizations.models import Membership, Organization, Role, Survey, Team, TeamCode
 from organizations.services import start_survey
 from reports.services import create_reports
@@ -109,8 +110,7 @@ def add_member(
 
 
 def create_user(login_name: str) -> User:
-    login = DEMO["logins"][login_name]
-    return User.objects.create_user(**login, email=login["username"])
+    return User.objects.create_user(**DEMO["logins"][login_name])
 
 
 def print_summary() -> None:
@@ -120,4 +120,4 @@ def print_summary() -> None:
     print(f"Organisation code: {DEMO['organizationCode']}")
     print(f"Team code:         {DEMO['teamCode']}")
     for role, login in DEMO["logins"].items():
-        print(f"Login as {role}: {login['username']} / {login['password']}")
+        print(f"Login as {role}: {login['email']} / {login['password']}")

@@ -5,16 +5,16 @@ import demo from '../../dev/server/demo.json';
 export type Role = keyof typeof demo.logins;
 
 /** Submits the sign-in form. Its selectors work in both languages. */
-export async function submitSignIn(page: Page, username: string, password: string): Promise<void> {
+export async function submitSignIn(page: Page, email: string, password: string): Promise<void> {
   await page.goto('/sign-in/');
-  await page.locator('[name=username]').fill(username);
+  await page.locator('[name=username]').fill(email);
   await page.locator('[name=password]').fill(password);
   await navigateByClick(page, 'main button');
 }
 
 export async function signIn(page: Page, role: Role): Promise<void> {
-  const { username, password } = demo.logins[role];
-  await submitSignIn(page, username, password);
+  const { email, password } = demo.logins[role];
+  await submitSignIn(page, email, password);
 }
 
 /** Clicks the last match of `selector`, and waits for the page that it opens. */

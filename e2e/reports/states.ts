@@ -16,9 +16,9 @@ interface PageState {
 
 /** Uses an address of its own, so that a lockout affects no other test. */
 async function failSignIn(page: Page, attemptCount: number): Promise<void> {
-  const username = `${randomUUID().slice(0, 8)}@example.org`;
+  const email = `${randomUUID().slice(0, 8)}@example.org`;
   for (let attempt = 0; attempt < attemptCount; attempt++) {
-    await submitSignIn(page, username, 'incorrect');
+    await submitSignIn(page, email, 'incorrect');
   }
 }
 

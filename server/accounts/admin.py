@@ -4,18 +4,16 @@ from typing import Any
 
 from django.contrib import admin, messages
 from django.contrib.auth import admin as auth_admin
-from django.contrib.auth.models import User
 from django.db import transaction
 from django.forms import ModelChoiceField, ModelForm
 from django.http import HttpRequest
 
 from accounts.forms import InvitationForm
+from accounts.models import User
 from accounts.services import send_invitation
 from organizations.models import Membership, Team
 
 logger = logging.getLogger(__name__)
-
-admin.site.unregister(User)
 
 
 class TeamChoiceField(ModelChoiceField[Team]):
@@ -35,13 +33,23 @@ class MembershipInline(admin.StackedInline[Membership, User]):
 
 @admin.register(User)
 class UserAdmin(auth_admin.UserAdmin[User]):
-    list_display = ["username", "membership__organization", "membership__role", "is_active"]
+    list_display = ["email", "get_access", "is_active"]
     list_filter = ["membership__organization", "is_active"]
-    list_select_related = ["membership__organization"]
+    list_select_related = ["membership__organization", "membership__team"]
+    search_fields = ["email"]
+    ordering = ["email"]
     inlines = [MembershipInline]
+    fieldsets = [
+        (None, {"fields": ["email", "password", "is_active"]}),
+        ("Permissions", {"fields": ["is_staff", "is_superuser", "groups", "user_permissions"]}),
+    ]
     add_form = InvitationForm
     add_form_template = "admin/change_form.html"
-    add_fieldsets = [(None, {"fields": ["username", "language", "user_permissions"]})]
+    add_fieldsets = [(None, {"fields": ["email", "language", "user_permissions"]})]
+
+    @admin.display(description="access")
+    def get_access(self, user: User) -> Membership | None:
+        return getattr(user, "membership", None)
 
     def save_model(
         self, request: HttpRequest, obj: User, form: ModelForm[User], change: bool

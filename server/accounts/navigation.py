@@ -1,9 +1,10 @@
 from dataclasses import dataclass
 
-from django.contrib.auth.models import AnonymousUser, User
+from django.contrib.auth.models import AnonymousUser
 from django.urls import reverse
 from django.utils.translation import gettext as _
 
+from accounts.models import User
 from organizations.models import Membership, Role
 from research.models import RESEARCH_PERMISSION
 

@@ -1,11 +1,13 @@
-from django.contrib.auth.models import User
 from django.contrib.auth.tokens import default_token_generator
+from django.core.mail import send_mail
 from django.http import HttpRequest
 from django.template.loader import render_to_string
 from django.urls import reverse
 from django.utils import translation
 from django.utils.http import urlsafe_base64_encode
 from django.utils.translation import gettext as _
+
+from accounts.models import User
 
 
 def send_invitation(*, request: HttpRequest, user: User, language: str) -> None:
@@ -19,6 +21,5 @@ def send_invitation(*, request: HttpRequest, user: User, language: str) -> None:
         "reset_url": request.build_absolute_uri(reverse("accounts:reset_password")),
     }
     with translation.override(language):
-        user.email_user(
-            _("Your Leeway account"), render_to_string("accounts/invitation_email.txt", context)
-        )
+        body = render_to_string("accounts/invitation_email.txt", context)
+        send_mail(_("Your Leeway account"), body, from_email=None, recipient_list=[user.email])

@@ -51,6 +51,6 @@ class SetPasswordView(auth_views.PasswordResetConfirmView):
     success_url = reverse_lazy("accounts:home")
 
     def form_valid(self, form: Any) -> HttpResponse:
-        reset_lockout(username=form.user.username)
+        reset_lockout(username=form.user.email)
         messages.success(self.request, _("Your password is set."))
         return super().form_valid(form)

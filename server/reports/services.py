@@ -1,4 +1,5 @@
-from collections.abc import Iterator
+from collections.abc import Iterable, Iterator, Mapping
+from typing import Any
 
 from django.db import transaction
 from django.db.models import Avg, Count, FloatField, QuerySet
@@ -38,7 +39,10 @@ def _aggregate_by_team(submissions: QuerySet[Submission]) -> Iterator[Report]:
         scale.id: Avg(Cast(KT(f"scale_means__{scale.id}"), FloatField()))
         for scale in WORKING_CONDITION_SCALES
     }
-    for row in submissions.values("team_code").annotate(submission_count=Count("*"), **averages):
+    rows: Iterable[Mapping[str, Any]] = submissions.values("team_code").annotate(
+        submission_count=Count("*"), **averages
+    )
+    for row in rows:
         if is_releasable(row["submission_count"]):
             yield Report(
                 team_code_id=row["team_code"],

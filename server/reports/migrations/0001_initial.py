@@ -6,25 +6,44 @@ from django.db import migrations, models
 
 
 class Migration(migrations.Migration):
-
     initial = True
 
     dependencies = [
-        ('organizations', '0002_membership'),
+        ("organizations", "0002_membership"),
     ]
 
     operations = [
         migrations.CreateModel(
-            name='Report',
+            name="Report",
             fields=[
-                ('id', models.BigAutoField(auto_created=True, primary_key=True, serialize=False, verbose_name='ID')),
-                ('submission_count', models.PositiveIntegerField()),
-                ('scale_means', models.JSONField(encoder=django.core.serializers.json.DjangoJSONEncoder)),
-                ('team_code', models.OneToOneField(on_delete=django.db.models.deletion.PROTECT, related_name='report', to='organizations.teamcode')),
+                (
+                    "id",
+                    models.BigAutoField(
+                        auto_created=True, primary_key=True, serialize=False, verbose_name="ID"
+                    ),
+                ),
+                ("submission_count", models.PositiveIntegerField()),
+                (
+                    "scale_means",
+                    models.JSONField(encoder=django.core.serializers.json.DjangoJSONEncoder),
+                ),
+                (
+                    "team_code",
+                    models.OneToOneField(
+                        on_delete=django.db.models.deletion.PROTECT,
+                        related_name="report",
+                        to="organizations.teamcode",
+                    ),
+                ),
             ],
             options={
-                'default_permissions': (),
-                'constraints': [models.CheckConstraint(condition=models.Q(('submission_count__gte', 5)), name='report_has_enough_submissions')],
+                "default_permissions": (),
+                "constraints": [
+                    models.CheckConstraint(
+                        condition=models.Q(("submission_count__gte", 5)),
+                        name="report_has_enough_submissions",
+                    )
+                ],
             },
         ),
     ]

@@ -6,29 +6,40 @@ from django.db import migrations, models
 
 
 class Migration(migrations.Migration):
-
     initial = True
 
-    dependencies = [
-    ]
+    dependencies = []
 
     operations = [
         migrations.CreateModel(
-            name='Snapshot',
+            name="Snapshot",
             fields=[
-                ('id', models.BigAutoField(auto_created=True, primary_key=True, serialize=False, verbose_name='ID')),
-                ('created_on', models.DateField(default=django.utils.timezone.localdate)),
-                ('first_month', models.DateField()),
-                ('last_month', models.DateField()),
-                ('submission_count', models.PositiveIntegerField()),
-                ('means', models.JSONField(encoder=django.core.serializers.json.DjangoJSONEncoder)),
-                ('standard_deviations', models.JSONField(encoder=django.core.serializers.json.DjangoJSONEncoder)),
+                (
+                    "id",
+                    models.BigAutoField(
+                        auto_created=True, primary_key=True, serialize=False, verbose_name="ID"
+                    ),
+                ),
+                ("created_on", models.DateField(default=django.utils.timezone.localdate)),
+                ("first_month", models.DateField()),
+                ("last_month", models.DateField()),
+                ("submission_count", models.PositiveIntegerField()),
+                ("means", models.JSONField(encoder=django.core.serializers.json.DjangoJSONEncoder)),
+                (
+                    "standard_deviations",
+                    models.JSONField(encoder=django.core.serializers.json.DjangoJSONEncoder),
+                ),
             ],
             options={
-                'ordering': ['-pk'],
-                'permissions': [('use_snapshots', 'Can create and download research aggregates')],
-                'default_permissions': (),
-                'constraints': [models.CheckConstraint(condition=models.Q(('submission_count__gte', 5)), name='snapshot_has_enough_submissions')],
+                "ordering": ["-pk"],
+                "permissions": [("use_snapshots", "Can create and download research aggregates")],
+                "default_permissions": (),
+                "constraints": [
+                    models.CheckConstraint(
+                        condition=models.Q(("submission_count__gte", 5)),
+                        name="snapshot_has_enough_submissions",
+                    )
+                ],
             },
         ),
     ]

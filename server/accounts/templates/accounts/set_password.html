@@ -6,10 +6,10 @@
 {% block panel %}
   {% if validlink %}
     <h1>{% translate "Set your password" %}</h1>
-    <p class="muted">{{ form.user.username }}</p>
+    <p class="muted">{{ form.user.email }}</p>
     <form class="stack" method="post">
       {# Tells a password manager which account the new password belongs to. #}
-      <input hidden autocomplete="username" value="{{ form.user.username }}">
+      <input hidden autocomplete="username" value="{{ form.user.email }}">
       {% include "ui/form_fields.html" %}
       <button class="button button--primary">{% translate "Save and sign in" %}</button>
     </form>

@@ -57,14 +57,16 @@
   font-weight: 600;
 }
 
-.score-row {
+.score-row,
+.score-value {
   display: flex;
   flex-wrap: wrap;
   align-items: baseline;
-  gap: 0 16px;
+  gap: 0 12px;
 }
-.score-row strong {
-  flex: 1 1 auto;
+.score-value {
+  justify-content: end;
+  margin-left: auto;
 }
 
 .bar-list {
@@ -107,7 +109,7 @@
 
 .change-list {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(min(100%, 18rem), 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(min(100%, 18rem), 1fr));
   gap: 0 40px;
 }
 .change-list li {
@@ -192,7 +194,7 @@
   vertical-align: bottom;
 }
 .heat-map .scale-heading span {
-  margin-inline: auto;
+  margin: 0 auto;
   display: block;
   rotate: 180deg;
   text-align: start;
@@ -248,6 +250,15 @@
   width: 1em;
   height: 1em;
 }
+.heat-map .resource + .demand {
+  position: relative;
+}
+.heat-map .resource + .demand::before {
+  content: '';
+  position: absolute;
+  inset: -2px auto -2px -2px;
+  border-left: 1px solid var(--control-border);
+}
 .heat-map td.is-pronounced {
   background: var(--tone);
   color: var(--surface);
@@ -274,9 +285,20 @@
   .heat-map .team-heading {
     min-width: 7rem;
   }
-  .score-row .zone-label {
-    order: 1;
-    flex-basis: 100%;
+  .action-plan :is(th, td) {
+    padding-right: 6px;
+    font-size: 0.8125rem;
+  }
+  .action-plan thead th + th {
+    padding-left: 6px;
+  }
+}
+
+@page {
+  @bottom-right {
+    content: counter(page) ' / ' counter(pages);
+    color: var(--text-muted);
+    font: 9px var(--font-body);
   }
 }
 
@@ -292,8 +314,31 @@
     height: 8px;
     margin-top: 3px;
   }
+  .bar-list {
+    gap: 7px;
+  }
+  .method .columns {
+    --column-width: 14rem;
+    column-gap: 20px;
+  }
+  .action-plan tbody tr {
+    height: 110px;
+  }
+  .change-list {
+    grid-template-columns: repeat(3, 1fr);
+    column-gap: 16px;
+  }
+  .change-list .pill {
+    padding: 2px 8px;
+  }
+  .heat-map {
+    border-spacing: 2px;
+  }
+  .heat-map .team-heading a {
+    padding: 0;
+  }
   .change-list li {
-    padding-block: 5px;
+    padding-block: 3px;
   }
   .disclosure summary.text-link {
     display: none;
@@ -303,6 +348,7 @@
   }
   .heat-map td {
     min-width: 0;
-    height: 36px;
+    height: 28px;
+    padding: 1px;
   }
 }

@@ -10,7 +10,7 @@
       <h1>{{ organization.name }}</h1>
       <p class="muted">
         {% blocktranslate with date=survey.closes_on %}Survey closed {{ date }}{% endblocktranslate %} ·
-        {% include "reports/partials/report_count.html" with report_count=overview.reports|length team_count=overview.results|length %}
+        <span class="phrase">{% include "reports/partials/report_count.html" with report_count=overview.reports|length team_count=overview.results|length %}</span>
       </p>
     </div>
     <div class="cluster screen-only">

@@ -1,7 +1,8 @@
 {% extends "ui/base.html" %}
-{% load i18n ui %}
+{% load i18n l10n static ui %}
 
 {% block title %}{% include "research/months.html" %}{% endblock %}
+{% block styles %}<link rel="stylesheet" href="{% static 'research/research.css' %}">{% endblock %}
 
 {% block content %}
   <a class="text-link text-link--back screen-only" href="{% url 'research:list' %}">{% icon "back" %}{% translate "All aggregates" %}</a>
@@ -22,6 +23,9 @@
         <thead>
           <tr>
             <th scope="col">{% translate "Scale" %}</th>
+            <td class="range-column" aria-hidden="true">
+              <div class="spread caption">{% for tick in "12345" %}<span>{{ tick }}</span>{% endfor %}</div>
+            </td>
             <th scope="col" class="numeric">{% translate "Mean" %}</th>
             <th scope="col" class="numeric"><abbr title="{% translate 'Standard deviation' %}">SD</abbr></th>
           </tr>
@@ -30,6 +34,9 @@
           {% for statistics in snapshot.statistics %}
             <tr>
               <th scope="row">{{ statistics.name }} <span class="caption">{{ statistics.kind_label }}</span></th>
+              <td class="range-column" aria-hidden="true">
+                <div class="range" style="--mean: {{ statistics.mean|unlocalize }}; --deviation: {{ statistics.standard_deviation|unlocalize }}"></div>
+              </td>
               <td class="numeric">{{ statistics.mean }}</td>
               <td class="numeric">{{ statistics.standard_deviation }}</td>
             </tr>
@@ -37,6 +44,7 @@
         </tbody>
       </table>
     </div>
+    <p class="caption range-column">{% translate "The dot marks the mean, and the band one standard deviation on each side." %}</p>
     <p class="caption">{% translate "Scales run from 1 to 5. SD is the sample standard deviation (n − 1). Participants select themselves, and one person can contribute several analyses. The questionnaire has not been psychometrically tested." %}</p>
   </div>
 {% endblock %}

@@ -13,7 +13,7 @@
   align-items: center;
   gap: 0 24px;
 }
-.rows > .code-row:nth-child(n) {
+.card .rows > .code-row {
   padding-block: 6px;
 }
 .code-row strong {
@@ -49,9 +49,9 @@
 .invitation > img {
   display: block;
   width: 100%;
-  height: 220px;
+  aspect-ratio: 2;
   object-fit: cover;
-  object-position: 50% 62%;
+  object-position: 50% 66%;
 }
 .invitation > div {
   gap: 24px;
@@ -96,7 +96,6 @@
     break-before: page;
   }
   .invitation > img {
-    height: 250px;
     border-radius: 20px;
   }
   .invitation > div {

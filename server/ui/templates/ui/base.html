@@ -22,11 +22,13 @@
       </a>
       {% if user.is_authenticated %}
         {% get_sections user as sections %}
-        <nav class="cluster" aria-label="{% translate 'Sections' %}">
-          {% for section in sections %}
-            <a class="tab" href="{{ section.url }}"{% if section.namespace == request.resolver_match.namespace %} aria-current="true"{% endif %}>{{ section.label }}</a>
-          {% endfor %}
-        </nav>
+        {% if sections|length > 1 %}
+          <nav class="cluster" aria-label="{% translate 'Sections' %}">
+            {% for section in sections %}
+              <a class="tab" href="{{ section.url }}"{% if section.namespace == request.resolver_match.namespace %} aria-current="true"{% endif %}>{{ section.label }}</a>
+            {% endfor %}
+          </nav>
+        {% endif %}
         <form method="post" action="{% url 'accounts:sign_out' %}">
           {% csrf_token %}
           <button class="tab">{% translate "Sign out" %}</button>

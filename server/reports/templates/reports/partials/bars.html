@@ -6,8 +6,10 @@
       <li class="tone-{{ score.zone }}">
         <div class="score-row">
           <strong>{{ score.labels.name }}</strong>
-          <span class="zone-label">{% icon score.zone %} {{ score.zone.label }}</span>
-          {% include "reports/partials/mean.html" %}
+          <div class="score-value">
+            <span class="zone-label">{% icon score.zone %} {{ score.zone.label }}</span>
+            {% include "reports/partials/mean.html" %}
+          </div>
         </div>
         <div class="bar" style="--mean: {{ score.mean|unlocalize }}"></div>
       </li>

@@ -23,7 +23,7 @@
             </tr>
             <tr>
               {% for score in resources|add:demands %}
-                <th class="scale-heading" scope="col"><span>{{ score.labels.name }}</span></th>
+                <th class="scale-heading {{ score.scale.kind }}" scope="col"><span>{{ score.labels.name }}</span></th>
               {% endfor %}
             </tr>
           </thead>

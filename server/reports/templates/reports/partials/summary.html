@@ -3,7 +3,7 @@
   <div class="card columns columns--wide summary keep-together">
     <div class="stack stack--tight">
       {% if counts.development %}
-        <p class="headline">{% blocktranslate with label=top.labels.development %}Main focus: {{ label }}{% endblocktranslate %}</p>
+        <p class="headline">{% translate "Main focus:" %} <span class="phrase">{{ top.labels.development }}</span></p>
         <p class="muted">{% translate "Development fields are high demands and low resources. Buffer zones are the opposite, and protect health." %}</p>
       {% else %}
         <p class="headline">{% translate "No area is a development field." %}</p>

@@ -7,8 +7,10 @@
     <h1>{{ team.name }}</h1>
     <p class="muted">
       {{ team.organization.name }} ·
-      {% blocktranslate with date=survey.closes_on %}Survey closed {{ date }}{% endblocktranslate %}
-      {% if report %}· {% blocktranslate with count=report.submission_count %}{{ count }} submissions{% endblocktranslate %}{% endif %}
+      <span class="phrase">{% blocktranslate with date=survey.closes_on %}Survey closed {{ date }}{% endblocktranslate %}</span>
+      {% if report %}
+        · <span class="phrase">{% blocktranslate with count=report.submission_count %}{{ count }} submissions{% endblocktranslate %}</span>
+      {% endif %}
     </p>
   </div>
   <div class="cluster screen-only">

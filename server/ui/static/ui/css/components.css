@@ -303,7 +303,10 @@
   }
   .panel > img {
     order: 0;
-    height: 150px;
+    height: auto;
+    max-height: 220px;
+    aspect-ratio: 2;
+    object-position: 50% 66%;
     min-height: 0;
   }
   .stats {

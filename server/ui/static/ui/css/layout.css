@@ -86,6 +86,10 @@ ol {
 .headline {
   font: 600 clamp(1.375rem, 4vw, 1.625rem) / 1.27 var(--font-heading);
 }
+.phrase {
+  display: inline-block;
+  max-width: 100%;
+}
 .prose {
   max-width: 44rem;
 }
@@ -165,7 +169,7 @@ main {
   flex: 1 1 auto;
 }
 .site-header form {
-  margin-inline: auto -16px;
+  margin-inline: auto -20px;
 }
 
 .brand {
@@ -188,9 +192,9 @@ main {
   align-items: center;
   min-height: 48px;
   padding: 4px 16px;
-  border: 0;
+  border: 4px solid transparent;
   border-radius: var(--radius-pill);
-  background: none;
+  background: none padding-box;
   color: var(--text-muted);
   font-size: 0.9375rem;
   font-weight: 600;
@@ -198,10 +202,10 @@ main {
 }
 
 .tab:hover {
-  background: var(--surface-muted);
+  background-color: var(--surface-muted);
 }
 .tab[aria-current] {
-  background: var(--primary-tint);
+  background-color: var(--primary-tint);
   color: var(--primary);
 }
 
