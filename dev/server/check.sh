@@ -25,5 +25,5 @@ bash dev/server/run.sh python manage.py makemigrations --check --dry-run
 
 # Unsetting the development values checks the production defaults.
 LEEWAY_SECRET_KEY=$(node --print "crypto.randomBytes(48).toString('base64')") \
-  bash dev/server/run.sh env -u LEEWAY_DEBUG -u LEEWAY_HTTPS_ONLY \
+  bash dev/server/run.sh env -u LEEWAY_DEBUG -u LEEWAY_HTTPS_ONLY -u LEEWAY_EMAIL_URL \
   python manage.py check --deploy --fail-level WARNING

@@ -7,6 +7,7 @@ from pathlib import Path
 
 from demo_submissions import (
     FIRST_SURVEY_OFFSETS,
+    SECOND_SURVEY_OFFSETS,
     create_company_submissions,
     create_research_submissions,
 )
@@ -59,7 +60,7 @@ def seed_surveys(organization: Organization) -> None:
     create_reports(survey=first_survey)
 
     second_survey = create_closed_survey(organization, days_ago=185)
-    create_company_submissions(second_survey)
+    create_company_submissions(second_survey, SECOND_SURVEY_OFFSETS)
     create_reports(survey=second_survey)
 
     create_company_submissions(create_closed_survey(organization, days_ago=2))

@@ -53,8 +53,9 @@ TEAM_MEANS: dict[str, dict[str, float]] = {
     },
 }
 
-# Added to every team's means in the oldest survey, so that later reports show changes.
-FIRST_SURVEY_OFFSETS = {"time_pressure": -0.7, "role_clarity": -0.8, "interpersonal_conflict": 0.9}
+# Added to every team's means in the earlier surveys, so that later reports show changes.
+FIRST_SURVEY_OFFSETS = {"time_pressure": -0.9, "role_clarity": -0.8, "interpersonal_conflict": 0.9}
+SECOND_SURVEY_OFFSETS = {"recognition": -0.8, "interruptions": -0.7, "incivility": 0.7}
 
 generator = random.Random(7)  # noqa: S311
 

@@ -5,7 +5,7 @@ from pytest_django.asserts import assertContains
 
 from reports.selectors import get_overview
 from reports.services import create_reports
-from testing.pages import get_text
+from testing.pages import GERMAN_HEADERS, get_text
 from testing.reports import create_closed_survey, create_submissions
 
 
@@ -28,6 +28,15 @@ def test_heat_map_cell_names_the_zone(coordinator_client, create_team_report):
     text = get_text(coordinator_client.get("/reports/"))
 
     assert "Support 5 submissions 2.0 Development field" in text
+
+
+def test_cached_cell_is_not_reused_in_another_language(coordinator_client, create_team_report):
+    create_team_report(autonomy=2)
+    coordinator_client.get("/reports/")
+
+    text = get_text(coordinator_client.get("/reports/", headers=GERMAN_HEADERS))
+
+    assert "2,0 Entwicklungsfeld" in text
 
 
 def test_latest_finalized_survey_is_the_default(coordinator_client, survey, create_team_report):

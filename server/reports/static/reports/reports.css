@@ -282,12 +282,14 @@
 }
 
 @media screen and (max-width: 30rem) {
+  /* A width in rem would let the sticky column cover the table when text is enlarged. */
   .heat-map .team-heading {
-    min-width: 7rem;
+    width: 112px;
+    min-width: 112px;
   }
-  .action-plan :is(th, td) {
-    padding-right: 6px;
-    font-size: 0.8125rem;
+  .table.action-plan :is(th, td) {
+    padding-right: 4px;
+    font-size: 0.75rem;
   }
   .action-plan thead th + th {
     padding-left: 6px;
@@ -309,6 +311,11 @@
 @media print {
   .page-landscape {
     page: landscape;
+  }
+  .page-landscape .site-header {
+    position: absolute;
+    top: 0;
+    right: 0;
   }
   .bar {
     height: 8px;
@@ -347,7 +354,7 @@
     content-visibility: visible;
   }
   .heat-map td {
-    min-width: 0;
+    min-width: 36px;
     height: 28px;
     padding: 1px;
   }

@@ -9,4 +9,8 @@
   <p class="muted">{% translate "Reports appear here once a survey has closed and the coordinator has created them." %}</p>
 {% endblock %}
 
-{% block action %}{% endblock %}
+{% block action %}
+  {% if user.membership.role == "coordinator" %}
+    <a class="button button--primary" href="{% url 'surveys:list' %}">{% translate "Back to surveys" %}</a>
+  {% endif %}
+{% endblock %}

@@ -13,7 +13,7 @@
         <span class="phrase">{% include "reports/partials/report_count.html" with report_count=overview.reports|length team_count=overview.results|length %}</span>
       </p>
     </div>
-    <div class="cluster screen-only">
+    <div class="cluster actions screen-only">
       {% include "reports/partials/survey_menu.html" %}
       {% url "reports:overview_csv" survey.pk as csv_url %}
       {% include "ui/download_button.html" %}

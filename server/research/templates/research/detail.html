@@ -11,7 +11,7 @@
       <h1 id="months">{% include "research/months.html" %}</h1>
       <p class="muted">{% include "research/facts.html" %}</p>
     </div>
-    <div class="cluster screen-only">
+    <div class="cluster actions screen-only">
       {% url "research:csv" snapshot.pk as csv_url %}
       {% include "ui/download_button.html" %}
       {% include "ui/print_button.html" %}

@@ -4,6 +4,7 @@
   font-family: ui-monospace, Menlo, Consolas, 'DejaVu Sans Mono', monospace;
   font-weight: 600;
   letter-spacing: 0.12em;
+  hyphens: none;
   overflow-wrap: anywhere;
 }
 
@@ -67,6 +68,9 @@
   padding: 16px 20px;
   border-radius: var(--radius-control);
   background: var(--primary-tint);
+}
+.invitation strong {
+  display: inline-block;
 }
 .invitation dt {
   font-size: 0.875rem;

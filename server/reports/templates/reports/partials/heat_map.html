@@ -1,4 +1,4 @@
-{% load i18n ui %}
+{% load heat_map i18n ui %}
 <section class="stack">
   <div class="spread">
     <h2 id="heat-map">{% translate "Teams by area" %}</h2>
@@ -33,7 +33,7 @@
                 {% translate "All reports" %}
                 <small class="caption">{% blocktranslate with count=overview.submission_count %}{{ count }} submissions{% endblocktranslate %}</small>
               </th>
-              {% include "reports/partials/heat_map_cells.html" with profile=overview.profile %}
+              {% heat_map_cells overview.profile %}
             </tr>
           </tbody>
           <tbody>
@@ -46,7 +46,7 @@
                   {% endif %}
                 </th>
                 {% if result.report %}
-                  {% include "reports/partials/heat_map_cells.html" with profile=result.report.profile %}
+                  {% heat_map_cells result.report.profile %}
                 {% else %}
                   <td class="is-suppressed" colspan="{{ overview.profile.scores|length }}">{% icon "lock" %}{% translate "Fewer than 5 submissions" %}</td>
                 {% endif %}

@@ -13,7 +13,7 @@
       {% endif %}
     </p>
   </div>
-  <div class="cluster screen-only">
+  <div class="cluster actions screen-only">
     {% include "reports/partials/survey_menu.html" %}
     {% if report %}
       {% url "reports:team_csv" team.pk survey.pk as csv_url %}

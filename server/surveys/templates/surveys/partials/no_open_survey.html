@@ -8,7 +8,7 @@
       <li><span>{% translate "Hand out the invitations. Employees take part in the Leeway app." %}</span></li>
       <li><span>{% translate "After the closing date, create the team reports." %}</span></li>
     </ol>
-    <div class="cluster screen-only">
+    <div class="cluster actions screen-only">
       <a class="button{% if not awaiting_reports %} button--primary{% endif %}" href="{% url 'surveys:start' %}">{% icon "add" %}{% translate "Start a survey" %}</a>
     </div>
   </div>

@@ -10,7 +10,7 @@
       <div><dt>{% translate "Days left, including today" %}</dt><dd>{{ participation.remaining_day_count }}</dd></div>
     </dl>
     <p class="caption">{% translate "Participation is shown in steps of 5 and never by team, so that nobody can tell who has just taken part." %}</p>
-    <div class="cluster screen-only">
+    <div class="cluster actions screen-only">
       {% if team_codes %}
         <a class="button{% if not awaiting_reports %} button--primary{% endif %}" href="{% url 'surveys:invitations' participation.survey.pk %}">{% icon "print" %}{% translate "All invitations" %}</a>
       {% endif %}

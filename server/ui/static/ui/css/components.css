@@ -9,6 +9,7 @@
 
 .button {
   display: inline-flex;
+  flex-wrap: wrap;
   align-items: center;
   justify-content: center;
   gap: 8px;
@@ -16,7 +17,8 @@
   min-height: 48px;
   padding: 8px 22px;
   border: 1px solid transparent;
-  border-radius: var(--radius-pill);
+  border-radius: var(--radius-hero);
+  text-align: center;
   background: var(--surface-muted);
   color: var(--text);
   font-weight: 600;
@@ -311,6 +313,18 @@
   }
   .stats {
     column-gap: 24px;
+  }
+}
+
+@media screen and (max-width: 30rem) {
+  .actions,
+  .actions .menu,
+  .actions summary {
+    width: 100%;
+  }
+  .actions .button {
+    flex: 1 1 auto;
+    padding-inline: 14px;
   }
 }
 

@@ -214,6 +214,12 @@ main {
   border-top: 1px solid var(--border);
 }
 
+@media screen and (max-width: 24em) {
+  main {
+    hyphens: auto;
+  }
+}
+
 @media screen and (max-width: 40rem) {
   .site-header {
     column-gap: 8px;
