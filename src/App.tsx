@@ -12,7 +12,9 @@ import { createQueryClient } from './services/queries/queryClient';
 export function App({ dependencies }: { dependencies: Dependencies }): ReactElement {
   const [store] = useState(createStore);
   const [queryClient] = useState(() =>
-    createQueryClient(() => store.dispatch(showToast('writeFailed'))),
+    createQueryClient(isDeletion =>
+      store.dispatch(showToast(isDeletion ? 'deleteFailed' : 'writeFailed')),
+    ),
   );
   return (
     <GestureHandlerRootView>

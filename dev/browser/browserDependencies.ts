@@ -10,10 +10,13 @@ import { HtmlMediaView } from './HtmlMediaView';
 // A browser forbids the client's User-Agent header. XMLHttpRequest logs an error; fetch omits it.
 axios.defaults.adapter = 'fetch';
 
+// Selects the layout for large text. A browser has no font scale, so the tests enlarge the text.
+const fontScale = Number(new URLSearchParams(location.search).get('fontScale') ?? 1);
+
 const localServer: Server = {
   intakeClient: createIntakeClient({ baseUrl: location.origin }),
   mediaBaseUrl: `${location.origin}/media`,
-  operatorName: 'Local development server',
+  operatorName: 'Demo Operator',
   privacyPolicyUrl: location.origin,
 };
 
@@ -27,6 +30,7 @@ export const browserDependencies: Dependencies = {
     languageTags: [...navigator.languages],
     regionCode: new Intl.Locale(navigator.language).maximize().region ?? '',
   }),
+  useFontScale: () => fontScale,
   splashScreen: { hide() {} },
   screenReader: {
     focus(element) {

@@ -9,6 +9,6 @@ const LOCAL_SERVER_URL = 'http://127.0.0.1:8000';
 registerApp({
   intakeClient: createIntakeClient({ baseUrl: LOCAL_SERVER_URL }),
   mediaBaseUrl: `${LOCAL_SERVER_URL}/media`,
-  operatorName: 'Local development server',
+  operatorName: 'Demo Operator',
   privacyPolicyUrl: LOCAL_SERVER_URL,
 });

@@ -50,7 +50,8 @@ function seedCompleted(getMean: (kind: 'resource' | 'demand') => number): Seeder
 function createEarlierMeans({ scales }: Content, age: number): Means {
   return Object.fromEntries(
     scales.map(({ id }, index) => {
-      const drift = 0.7 * (Math.sin(index + age * 0.9) - Math.sin(index));
+      const drift =
+        0.6 * (Math.sin(index) - Math.sin(index + age * 0.9)) + 0.3 * Math.sin(index * age);
       const mean = Math.round(((MIXED_MEANS[id] ?? 3) + drift) * 4) / 4;
       return [id, Math.min(Math.max(mean, 1), 5)];
     }),

@@ -28,8 +28,12 @@ export class AppPage {
     return new AppPage(page, t, CONTENT_BY_LANGUAGE[language]);
   }
 
-  async launch(scenario: ScenarioName, { hasSystemBars = false } = {}): Promise<void> {
-    await this.page.goto(`/?scenario=${scenario}${hasSystemBars ? '&systemBars' : ''}`);
+  async launch(
+    scenario: ScenarioName,
+    { hasSystemBars = false, fontScale = 1 } = {},
+  ): Promise<void> {
+    const systemBars = hasSystemBars ? '&systemBars' : '';
+    await this.page.goto(`/?scenario=${scenario}&fontScale=${fontScale}${systemBars}`);
     await this.page.getByRole('heading').first().waitFor();
   }
 

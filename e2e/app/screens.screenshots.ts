@@ -1,11 +1,18 @@
 import type { Page } from '@playwright/test';
 
+import { MAX_FONT_SCALES, typography, type TextVariant } from '../../src/components/theme/tokens';
 import { doubleTextSize } from '../support/accessibility';
 import { saveScreenshot } from '../support/screenshots';
 import { test } from './fixtures';
 import { APP_STATES, showState } from './states';
 
 const MAX_EXPANDED_HEIGHT = 3000;
+
+// The limits that a phone applies. The clipping tests double all text instead, as the worst case.
+const FONT_SCALE_LIMITS = Object.entries(MAX_FONT_SCALES).map(([variant, maxScale]) => ({
+  ...typography[variant as TextVariant],
+  maxScale,
+}));
 
 /** Makes the viewport tall enough to show the screen without scrolling. */
 async function expandViewport(page: Page): Promise<void> {
@@ -44,11 +51,15 @@ test.describe('German', () => {
   test.use({ locale: 'de-DE', viewport: { width: 320, height: 568 } });
 
   for (const [name, state] of Object.entries(APP_STATES)) {
-    test(`${name} on a small phone and with large text`, async ({ app, page }) => {
+    test(`${name} on a small phone`, async ({ app, page }) => {
       await showState(app, state);
       await expandViewport(page);
       await saveScreenshot(page, `german-small/${name}`);
-      await doubleTextSize(page);
+    });
+
+    test(`${name} with large text`, async ({ app, page }) => {
+      await showState(app, state, { fontScale: 2 });
+      await doubleTextSize(page, FONT_SCALE_LIMITS);
       await expandViewport(page);
       await saveScreenshot(page, `german-large-text/${name}`);
     });

@@ -9,19 +9,30 @@ export async function expectNoAxeViolations(page: Page): Promise<void> {
   expect(findings).toEqual([]);
 }
 
-/** Doubles font size and line height of all text on the page. Call it once per page state. */
-export async function doubleTextSize(page: Page): Promise<void> {
-  await page.evaluate(() => {
+interface FontScaleLimit {
+  fontFamily: string;
+  fontSize: number;
+  maxScale: number;
+}
+
+/** Doubles font size and line height of all text that no limit names. Call it once per state. */
+export async function doubleTextSize(page: Page, limits: FontScaleLimit[] = []): Promise<void> {
+  await page.evaluate(scaleLimits => {
     const elements = [...document.body.querySelectorAll<HTMLElement>('*')];
-    const sizes = elements.map(element => {
-      const { fontSize, lineHeight } = getComputedStyle(element);
-      return { element, fontSize, lineHeight };
+    const fonts = elements.map(element => {
+      const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
+      return { element, fontFamily, fontSize, lineHeight };
     });
-    for (const { element, fontSize, lineHeight } of sizes) {
-      element.style.fontSize = `calc(${fontSize} * 2)`;
-      element.style.lineHeight = lineHeight === 'normal' ? lineHeight : `calc(${lineHeight} * 2)`;
+    for (const { element, fontFamily, fontSize, lineHeight } of fonts) {
+      const scale =
+        scaleLimits.find(
+          limit => limit.fontFamily === fontFamily && `${limit.fontSize}px` === fontSize,
+        )?.maxScale ?? 2;
+      element.style.fontSize = `calc(${fontSize} * ${scale})`;
+      element.style.lineHeight =
+        lineHeight === 'normal' ? lineHeight : `calc(${lineHeight} * ${scale})`;
     }
-  });
+  }, limits);
 }
 
 /** Fails on text that an ancestor cuts off and that no scrolling can bring into view. */

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { AdaptiveRow } from './AdaptiveRow';
 import type { Glyph } from './Icon';
 import { IconTile } from './IconTile';
-import { Fill, Row } from './Stack';
 import { Text } from './Text';
 import type { Tone } from './theme/tones';
 
@@ -15,16 +15,13 @@ interface FeatureRowProps {
 
 export function FeatureRow({ glyph, tone, title, text }: FeatureRowProps): ReactElement {
   return (
-    <Row gap="md">
-      <IconTile glyph={glyph} tone={tone} />
-      <Fill>
-        <Text variant="bodyStrong">{title}</Text>
-        {text !== undefined && (
-          <Text variant="caption" color="textMuted">
-            {text}
-          </Text>
-        )}
-      </Fill>
-    </Row>
+    <AdaptiveRow leading={<IconTile glyph={glyph} tone={tone} />}>
+      <Text variant="bodyStrong">{title}</Text>
+      {text !== undefined && (
+        <Text variant="caption" color="textMuted">
+          {text}
+        </Text>
+      )}
+    </AdaptiveRow>
   );
 }

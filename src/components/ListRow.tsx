@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+import { StyleSheet, type AccessibilityProps } from 'react-native';
 
+import { AdaptiveRow } from './AdaptiveRow';
 import { Icon } from './Icon';
 import { ChevronRight } from './icons';
 import { Text } from './Text';
@@ -28,8 +29,7 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   return (
     <Touchable style={styles.row} {...props}>
-      {leading}
-      <View style={styles.labels}>
+      <AdaptiveRow leading={leading} trailing={trailing}>
         <Text variant="bodyStrong" color={titleColor}>
           {title}
         </Text>
@@ -38,19 +38,11 @@ export function ListRow({
             {subtitle}
           </Text>
         )}
-      </View>
-      {trailing}
+      </AdaptiveRow>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: 56,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingVertical: spacing.md,
-  },
-  labels: { flex: 1, gap: 2 },
+  row: { minHeight: 56, justifyContent: 'center', paddingVertical: spacing.md },
 });

@@ -2,21 +2,11 @@ import type { ReactElement, Ref } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
 import { useTheme } from './theme/ThemeProvider';
-import { typography, type ColorName } from './theme/tokens';
-
-type Variant = keyof typeof typography;
-
-// As in the platforms' own apps, these grow less, or single words would outgrow their space.
-const MAX_FONT_SCALES: Partial<Record<Variant, number>> = {
-  display: 1.4,
-  title: 1.5,
-  heading: 1.8,
-  tab: 1.1,
-};
+import { MAX_FONT_SCALES, typography, type ColorName, type TextVariant } from './theme/tokens';
 
 interface TextProps extends NativeTextProps {
   ref?: Ref<NativeText>;
-  variant?: Variant;
+  variant?: TextVariant;
   color?: ColorName;
   centered?: boolean;
 }

@@ -15,7 +15,8 @@ export function createFormatters(localeTag: string): Formatters {
     options: Intl.DateTimeFormatOptions,
   ): ((localTime: string) => string) => {
     const dateFormat = new Intl.DateTimeFormat(localeTag, { ...options, timeZone: 'UTC' });
-    return localTime => dateFormat.format(parseLocalTime(localTime));
+    // No-break spaces keep a date on one line.
+    return localTime => dateFormat.format(parseLocalTime(localTime)).replace(/ /g, '\u00a0');
   };
   const integerFormat = new Intl.NumberFormat(localeTag);
   const meanFormat = new Intl.NumberFormat(localeTag, {

@@ -1,7 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 
 import { useContent } from '../../services/content/ContentContext';
-import { useCurrentAssessment, useStartAssessment } from '../../services/queries/assessments';
+import { useCurrentAssessment, useEnsureOpenAssessment } from '../../services/queries/assessments';
 import { useResponses } from '../../services/queries/responses';
 import { findNextBlock, isBlockDone } from '../../utils/assessment';
 import type { Assessment, Responses } from '../../utils/assessment';
@@ -27,7 +27,7 @@ export function useAssessmentFlow(): AssessmentFlow | undefined {
   const { blocks } = useContent();
   const assessment = useCurrentAssessment();
   const responses = useResponses(assessment?.id ?? null, { subscribed: useIsFocused() });
-  const { mutate: startAssessment } = useStartAssessment();
+  const { mutate: ensureOpenAssessment } = useEnsureOpenAssessment();
   const finishAssessment = useFinishAssessment();
   const showResults = useShowResults();
 
@@ -38,7 +38,7 @@ export function useAssessmentFlow(): AssessmentFlow | undefined {
   const nextBlock = isCompleted ? undefined : findNextBlock(blocks, responses);
 
   const openQuestionnaire = (block: Block | undefined, discardOpen: boolean): void =>
-    startAssessment(
+    ensureOpenAssessment(
       { discardOpen },
       {
         onSuccess: assessmentId =>

@@ -10,7 +10,7 @@ import { Icon, type Glyph } from '../Icon';
 import { BookOpen, CalendarDays, Headphones, ListChecks, Video } from '../icons';
 import { Illustration } from '../Illustration';
 import { Text } from '../Text';
-import { createStylesHook } from '../theme/ThemeProvider';
+import { createStylesHook, useTheme } from '../theme/ThemeProvider';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../theme/tokens';
 import { Touchable } from '../Touchable';
 import { FavoriteButton } from './FavoriteButton';
@@ -43,6 +43,8 @@ export const MeasureCard = memo(function MeasureCard({
   const styles = useStyles();
   const navigation = useNavigation();
   const describeDuration = useDescribeDuration();
+  // Large text needs the width that a thumbnail would take.
+  const hasBanner = useTheme().hasLargeText || featured;
 
   return (
     <Card flush>
@@ -51,9 +53,9 @@ export const MeasureCard = memo(function MeasureCard({
           navigation.navigate('MeasureDetail', { measureId: measure.id, assessmentId })
         }
       >
-        {featured && <Illustration name={measure.cover} shape="banner" />}
-        <View style={[styles.row, featured && styles.featuredRow]}>
-          {!featured && (
+        {hasBanner && <Illustration name={measure.cover} shape="banner" />}
+        <View style={[styles.row, hasBanner && styles.bannerRow]}>
+          {!hasBanner && (
             <View>
               <Illustration name={measure.cover} shape="thumbnail" style={styles.thumbnail} />
               <View style={styles.typeMark}>
@@ -93,7 +95,7 @@ const useStyles = createStylesHook(colors => ({
     padding: spacing.md,
     paddingRight: MIN_TOUCH_SIZE,
   },
-  featuredRow: { paddingLeft: spacing.lg },
+  bannerRow: { paddingLeft: spacing.lg },
   thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE },
   typeMark: {
     position: 'absolute',

@@ -6,16 +6,20 @@ import { useDependencies } from '../../services/dependencies';
 import type { Preferences } from '../../utils/preferences';
 import { palettes, type Colors } from './tokens';
 
+const LARGE_FONT_SCALE = 1.3;
+
 interface Theme {
   scheme: keyof typeof palettes;
   colors: Colors;
   isMotionReduced: boolean;
+  hasLargeText: boolean;
 }
 
 const ThemeContext = createContext<Theme>({
   scheme: 'light',
   colors: palettes.light,
   isMotionReduced: false,
+  hasLargeText: false,
 });
 
 export function useTheme(): Theme {
@@ -51,13 +55,14 @@ interface ThemeProviderProps {
 }
 
 export function ThemeProvider({ appearance, children }: ThemeProviderProps): ReactElement {
-  const { applyAppearance } = useDependencies();
+  const { applyAppearance, useFontScale } = useDependencies();
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = appearance === 'system' ? systemScheme : appearance;
   const isMotionReduced = useIsMotionReduced();
+  const hasLargeText = useFontScale() >= LARGE_FONT_SCALE;
   const theme = useMemo(
-    () => ({ scheme, colors: palettes[scheme], isMotionReduced }),
-    [scheme, isMotionReduced],
+    () => ({ scheme, colors: palettes[scheme], isMotionReduced, hasLargeText }),
+    [scheme, isMotionReduced, hasLargeText],
   );
 
   useEffect(() => {

@@ -70,6 +70,16 @@ export const typography = {
   reading: { fontFamily: 'Figtree-Regular', fontSize: 17, lineHeight: 27 },
 };
 
+export type TextVariant = keyof typeof typography;
+
+/** As in the platforms' own apps, these grow less, or single words would outgrow their space. */
+export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.3,
+  title: 1.4,
+  heading: 1.6,
+  tab: 1.1,
+};
+
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 32 };
 
 export const radius = { control: 14, card: 20, hero: 28, pill: 999 };

@@ -8,6 +8,7 @@ import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { RotateCcw } from '../../components/icons';
 import { Screen } from '../../components/screen/Screen';
 import { TabTitle } from '../../components/screen/TabTitle';
+import { Text } from '../../components/Text';
 import { useContent } from '../../services/content/ContentContext';
 import { useResults } from '../../services/queries/results';
 import { calculateProgress } from '../../utils/assessment';
@@ -49,7 +50,13 @@ export function AnalysisScreen(): ReactElement {
         label={t('analysis.startNew')}
         onPress={hasOpenResponses ? () => setIsConfirmingDiscard(true) : flow.restart}
       />
-      {flow.phase !== 'completed' && quickWin}
+      {flow.phase === 'completed' ? (
+        <Text variant="caption" color="textMuted" centered>
+          {t('analysis.repeatHint')}
+        </Text>
+      ) : (
+        quickWin
+      )}
       {isConfirmingDiscard && (
         <ConfirmSheet
           title={t('analysis.discard.title')}

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AdaptiveRow } from '../../components/AdaptiveRow';
 import type { AssessmentFlow } from '../../components/assessment/useAssessmentFlow';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { ArrowRight, Check } from '../../components/icons';
-import { Column, Row } from '../../components/Stack';
+import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { createStylesHook } from '../../components/theme/ThemeProvider';
 import { radius, spacing } from '../../components/theme/tokens';
@@ -32,27 +33,28 @@ export function ProgressCard({ flow }: { flow: AssessmentFlow }): ReactElement {
     date: assessment?.status === 'completed' && formatDate(assessment.completedLocalTime),
   });
 
+  const ring = (
+    <ProgressRing percent={percent} size={64} color="onPrimary" trackColor="onPrimaryTrack">
+      {progress.status === 'done' ? (
+        <Icon glyph={Check} size={26} color="onPrimary" />
+      ) : (
+        <Text variant="bodyStrong" color="onPrimary" maxFontSizeMultiplier={1.2}>
+          {t('common.percent', { percent })}
+        </Text>
+      )}
+    </ProgressRing>
+  );
+
   return (
     <Column gap="md" style={styles.card}>
-      <Row gap="md">
-        <ProgressRing percent={percent} size={64} color="onPrimary" trackColor="onPrimaryTrack">
-          {progress.status === 'done' ? (
-            <Icon glyph={Check} size={26} color="onPrimary" />
-          ) : (
-            <Text variant="bodyStrong" color="onPrimary" maxFontSizeMultiplier={1.2}>
-              {t('common.percent', { percent })}
-            </Text>
-          )}
-        </ProgressRing>
-        <Column style={styles.labels}>
-          <Text variant="heading" color="onPrimary" role="heading">
-            {t(`analysis.${phase}.title`)}
-          </Text>
-          <Text variant="caption" color="onPrimary">
-            {detail}
-          </Text>
-        </Column>
-      </Row>
+      <AdaptiveRow leading={ring}>
+        <Text variant="heading" color="onPrimary" role="heading">
+          {t(`analysis.${phase}.title`)}
+        </Text>
+        <Text variant="caption" color="onPrimary">
+          {detail}
+        </Text>
+      </AdaptiveRow>
       <Button
         variant="inverse"
         label={t(`analysis.${phase}.action`)}
@@ -65,5 +67,4 @@ export function ProgressCard({ flow }: { flow: AssessmentFlow }): ReactElement {
 
 const useStyles = createStylesHook(colors => ({
   card: { padding: spacing.lg, borderRadius: radius.hero, backgroundColor: colors.primary },
-  labels: { flex: 1, gap: 2 },
 }));

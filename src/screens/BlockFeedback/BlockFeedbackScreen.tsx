@@ -44,7 +44,7 @@ export function BlockFeedbackScreen({ route }: Props): ReactElement {
 
   return (
     <Screen footer={<FeedbackActions assessmentId={assessmentId} nextBlock={nextBlock} />}>
-      <Illustration name={block.illustration} shape="hero" />
+      <Illustration name={block.illustration} shape="wideHero" />
       <Column gap="xs">
         <Text variant="label" color="textMuted">
           {t(`feedback.overline.${focus.zone}`, { blockNumber: blocks.indexOf(block) + 1 })}

@@ -35,7 +35,7 @@ export function MeasureDetailScreen({ route }: Props): ReactElement {
     >
       {'steps' in measure ? (
         <>
-          <Illustration name={measure.cover} shape="hero" />
+          <Illustration name={measure.cover} shape="wideHero" />
           {title}
           <Text color="textMuted">{measure.summary}</Text>
           {measure.type === 'guide' ? (

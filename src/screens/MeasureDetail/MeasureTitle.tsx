@@ -8,8 +8,7 @@ import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useResults } from '../../services/queries/results';
 import type { Measure } from '../../utils/content';
-import { isQuickWin } from '../../utils/ranking';
-import { sortByPriority } from '../../utils/relevance';
+import { isQuickWin, rankMeasures } from '../../utils/ranking';
 
 interface MeasureTitleProps {
   measure: Measure;
@@ -19,7 +18,7 @@ interface MeasureTitleProps {
 export function MeasureTitle({ measure, assessmentId }: MeasureTitleProps): ReactElement {
   const describeDuration = useDescribeDuration();
   const scores = useResults(assessmentId)?.scores ?? [];
-  const linkedScores = scores.filter(({ scale }) => measure.scaleIds.includes(scale.id));
+  const [ranked] = rankMeasures([measure], scores, null);
   return (
     <Column gap="sm">
       <Text variant="title" role="heading">
@@ -31,9 +30,13 @@ export function MeasureTitle({ measure, assessmentId }: MeasureTitleProps): Reac
           glyph={isQuickWin(measure) ? Zap : Clock}
           label={describeDuration(measure)}
         />
-        {sortByPriority(linkedScores).map(({ scale, zone }) => (
-          <Badge key={scale.id} tone={zone} glyph={ZONE_GLYPHS[zone]} label={scale.name} />
-        ))}
+        {ranked && (
+          <Badge
+            tone={ranked.score.zone}
+            glyph={ZONE_GLYPHS[ranked.score.zone]}
+            label={ranked.score.scale.name}
+          />
+        )}
       </Row>
     </Column>
   );

@@ -10,12 +10,14 @@ import { useDependencies } from '../../services/dependencies';
 interface ItemPromptProps {
   text: string;
   position: string;
+  compact: boolean;
 }
 
 /** Slides in and takes the screen reader's focus when it mounts. */
 export const ItemPrompt = memo(function ItemPrompt({
   text,
   position,
+  compact,
 }: ItemPromptProps): ReactElement {
   const { t } = useTranslation();
   const { screenReader } = useDependencies();
@@ -36,18 +38,19 @@ export const ItemPrompt = memo(function ItemPrompt({
         accessible
         role="heading"
         aria-label={`${position}. ${t('questionnaire.period')}: ${text}`}
-        style={styles.prompt}
+        style={[styles.prompt, !compact && styles.spacious]}
       >
         <Text variant="caption" color="textMuted">
           {t('questionnaire.period')}
         </Text>
-        <Text variant="title">{text}</Text>
+        <Text variant={compact ? 'heading' : 'title'}>{text}</Text>
       </View>
     </Animated.View>
   );
 });
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, paddingTop: spacing.sm },
-  prompt: { gap: spacing.sm, outlineWidth: 0 },
+  container: { flexGrow: 1 },
+  prompt: { outlineWidth: 0 },
+  spacious: { gap: spacing.sm, paddingTop: spacing.lg },
 });

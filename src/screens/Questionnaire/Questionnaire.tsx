@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { Button } from '../../components/Button';
 import { ProgressBar } from '../../components/ProgressBar';
@@ -8,15 +9,20 @@ import { Header } from '../../components/screen/Header';
 import { Screen } from '../../components/screen/Screen';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { spacing } from '../../components/theme/tokens';
 import { RESPONSE_VALUES } from '../../utils/assessment';
 import { ItemPrompt } from './ItemPrompt';
 import { ResponseOption } from './ResponseOption';
 import { useQuestionnaire, type QuestionnaireOptions } from './useQuestionnaire';
 
+/** Below this height, the regular sizes would push the last option out of view. */
+const COMPACT_SCREEN_HEIGHT = 700;
+
 export function Questionnaire(props: QuestionnaireOptions): ReactElement {
   const { t } = useTranslation();
   const { item, itemIndex, selectedValue, selectValue, goToPrevious, goToNext } =
     useQuestionnaire(props);
+  const compact = useSafeAreaFrame().height < COMPACT_SCREEN_HEIGHT;
   const itemCount = props.block.items.length;
   const position = t('questionnaire.position', { itemNumber: itemIndex + 1, itemCount });
 
@@ -48,13 +54,14 @@ export function Questionnaire(props: QuestionnaireOptions): ReactElement {
           {position}
         </Text>
       </Column>
-      <ItemPrompt key={item.id} text={item.text} position={position} />
-      <Column gap="sm" role="radiogroup" aria-label={item.text}>
+      <ItemPrompt key={item.id} text={item.text} position={position} compact={compact} />
+      <Column gap={compact ? 'xs' : 'sm'} role="radiogroup" aria-label={item.text}>
         {RESPONSE_VALUES.map(value => (
           <ResponseOption
             key={value}
             value={value}
             checked={value === selectedValue}
+            compact={compact}
             onSelect={selectValue}
           />
         ))}
@@ -64,6 +71,6 @@ export function Questionnaire(props: QuestionnaireOptions): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  back: { flexGrow: 1, paddingHorizontal: 12 },
-  next: { flexGrow: 3, flexShrink: 1, paddingHorizontal: 12 },
+  back: { flexGrow: 1, paddingHorizontal: spacing.md },
+  next: { flexGrow: 3, flexShrink: 1, paddingHorizontal: spacing.md },
 });

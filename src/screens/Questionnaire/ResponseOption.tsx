@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { SelectionMark } from '../../components/SelectionMark';
 import { Text } from '../../components/Text';
 import { createStylesHook } from '../../components/theme/ThemeProvider';
-import { radius, spacing } from '../../components/theme/tokens';
+import { MIN_TOUCH_SIZE, radius, spacing } from '../../components/theme/tokens';
 import { Touchable } from '../../components/Touchable';
 import { RESPONSE_VALUES, type ResponseValue } from '../../utils/assessment';
 
@@ -26,12 +26,14 @@ const FrequencyMeter = memo(function FrequencyMeter({ value }: { value: number }
 interface ResponseOptionProps {
   value: ResponseValue;
   checked: boolean;
+  compact: boolean;
   onSelect(value: ResponseValue): void;
 }
 
 export const ResponseOption = memo(function ResponseOption({
   value,
   checked,
+  compact,
   onSelect,
 }: ResponseOptionProps): ReactElement {
   const { t } = useTranslation();
@@ -41,7 +43,7 @@ export const ResponseOption = memo(function ResponseOption({
       role="radio"
       aria-checked={checked}
       onPress={() => onSelect(value)}
-      style={[styles.option, checked && styles.checked]}
+      style={[styles.option, compact && styles.compact, checked && styles.checked]}
     >
       <SelectionMark shape="circle" checked={checked} />
       <Text variant="bodyStrong" style={styles.label}>
@@ -65,6 +67,7 @@ const useStyles = createStylesHook(colors => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  compact: { minHeight: MIN_TOUCH_SIZE },
   checked: {
     paddingHorizontal: spacing.lg - 1,
     paddingVertical: spacing.sm - 1,

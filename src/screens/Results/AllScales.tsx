@@ -46,11 +46,9 @@ export function AllScales({ results }: { results: Results }): ReactElement {
                 <Touchable key={score.scale.id} style={styles.score} {...getLinkProps(score)}>
                   <Row wrap spread gap="xs">
                     <Text variant="bodyStrong">{score.scale.name}</Text>
-                    <Row gap="md" style={styles.value}>
+                    <Row wrap gap="md" style={styles.value}>
                       <ZoneBadge plain zone={score.zone} />
-                      <Text variant="bodyStrong" style={styles.mean}>
-                        {formatMean(score.mean)}
-                      </Text>
+                      <Text variant="bodyStrong">{formatMean(score.mean)}</Text>
                     </Row>
                   </Row>
                   <ScaleBar score={score} />
@@ -66,6 +64,5 @@ export function AllScales({ results }: { results: Results }): ReactElement {
 
 const styles = StyleSheet.create({
   score: { gap: spacing.sm, paddingVertical: 3 },
-  value: { marginLeft: 'auto' },
-  mean: { flexShrink: 0 },
+  value: { flexGrow: 1, justifyContent: 'flex-end', rowGap: 0 },
 });

@@ -35,5 +35,5 @@ export function ResultsActions({ assessmentId }: { assessmentId: string }): Reac
 }
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1, minWidth: '45%' },
+  button: { flexGrow: 1, minWidth: '47%' },
 });

@@ -29,7 +29,7 @@ export function SummaryCard({ scores }: { scores: ScaleScore[] }): ReactElement 
             return <View key={zone} style={[styles.segment, { flex: count, backgroundColor }]} />;
           })}
       </View>
-      <Row wrap spread alignTop>
+      <Row wrap spread alignTop gap="xs">
         {zoneCounts.map(({ zone, count }) => (
           <View key={zone} accessible style={styles.count}>
             <Text variant="title" color={zone}>

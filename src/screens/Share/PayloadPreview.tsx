@@ -14,7 +14,7 @@ import type { Payload } from '../../utils/submission';
 
 function Field({ label, value }: { label: string; value: string }): ReactElement {
   return (
-    <Row accessible wrap spread gap="xs" style={styles.field}>
+    <Row testID="payloadField" accessible wrap spread gap="xs" style={styles.field}>
       <Text variant="caption" color="textMuted">
         {label}
       </Text>

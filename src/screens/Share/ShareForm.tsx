@@ -10,6 +10,7 @@ import { Screen } from '../../components/screen/Screen';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import type { Server } from '../../services/dependencies';
+import { useFormatters } from '../../services/localization/LocalizationProvider';
 import { useIsSending } from '../../services/queries/submissions';
 import type { Results } from '../../utils/results';
 import { canConsent, findSubmission, TARGETS, type Submission } from '../../utils/submission';
@@ -29,6 +30,7 @@ interface ShareFormProps {
 export function ShareForm({ header, server, results, submissions }: ShareFormProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { formatDate } = useFormatters();
   const { form, payloads, send, attemptCount } = useShareForm(results, submissions);
   const isSending = useIsSending() || form.formState.isSubmitting;
   const showsForm = payloads.length > 0 || submissions.every(canConsent);
@@ -51,6 +53,11 @@ export function ShareForm({ header, server, results, submissions }: ShareFormPro
       }
     >
       <StatusHeadline submissions={submissions} compact={showsForm} isSending={isSending} />
+      {showsForm && (
+        <Text variant="caption" color="textMuted">
+          {t('share.lead', { date: formatDate(results.assessment.completedLocalTime) })}
+        </Text>
+      )}
       {TARGETS.map(target => {
         const submission = findSubmission(submissions, target);
         return submission && !canConsent(submission) ? (

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AdaptiveRow } from '../../components/AdaptiveRow';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Check, Clock, RefreshCw } from '../../components/icons';
 import { IconTile } from '../../components/IconTile';
-import { Column, Fill, Row } from '../../components/Stack';
+import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useRetrySubmission, useStopSubmission } from '../../services/queries/submissions';
 import type { Submission } from '../../utils/submission';
@@ -32,22 +33,19 @@ export function StatusCard({ submission, isSending, onStop }: StatusCardProps): 
 
   return (
     <Card>
-      <Row accessible gap="md">
-        <IconTile glyph={TARGET_GLYPHS[payload.target]} />
-        <Fill>
-          <Row wrap spread gap="xs">
-            <Text variant="bodyStrong">{t(`share.${payload.target}.name`)}</Text>
-            {status === 'sent' ? (
-              <Badge tone="buffer" glyph={Check} label={t('share.status.sent')} />
-            ) : (
-              <Badge tone="neutral" glyph={Clock} label={t('share.status.pending')} />
-            )}
-          </Row>
-          <Text variant="caption" color="textMuted">
-            {status === 'pending' ? t(`share.reason.${reason}`) : t(`share.${payload.target}.sent`)}
-          </Text>
-        </Fill>
-      </Row>
+      <AdaptiveRow leading={<IconTile glyph={TARGET_GLYPHS[payload.target]} />}>
+        <Row wrap spread gap="xs">
+          <Text variant="bodyStrong">{t(`share.${payload.target}.name`)}</Text>
+          {status === 'sent' ? (
+            <Badge tone="buffer" glyph={Check} label={t('share.status.sent')} />
+          ) : (
+            <Badge tone="neutral" glyph={Clock} label={t('share.status.pending')} />
+          )}
+        </Row>
+        <Text variant="caption" color="textMuted">
+          {status === 'pending' ? t(`share.reason.${reason}`) : t(`share.${payload.target}.sent`)}
+        </Text>
+      </AdaptiveRow>
       {status === 'pending' && (
         <>
           <Text variant="caption" color="textMuted">

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StatusBar, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { FeatureRow } from '../../components/FeatureRow';
@@ -37,6 +37,8 @@ export function WelcomeScreen(): ReactElement {
       }
       fullBleed
     >
+      {/* The illustration behind the status bar is light in both themes. */}
+      <StatusBar barStyle="dark-content" />
       <View style={styles.artwork}>
         <Illustration name="welcome" shape="fill" />
       </View>
@@ -67,7 +69,8 @@ export function WelcomeScreen(): ReactElement {
 const useStyles = createStylesHook(colors => ({
   artwork: {
     flexGrow: 1,
-    minHeight: 230,
+    minHeight: 250,
+    maxHeight: 380,
     marginTop: -spacing.sm,
     marginHorizontal: -SCREEN_MARGIN,
   },

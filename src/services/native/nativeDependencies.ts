@@ -8,6 +8,7 @@ import { MediaView } from './MediaView';
 import { createNetworkMonitor } from './networkMonitor';
 import { screenReader } from './screenReader';
 import { splashScreen } from './splashScreen';
+import { useFontScale } from './useFontScale';
 
 export function createNativeDependencies(server: Server | null): Dependencies {
   return {
@@ -17,6 +18,7 @@ export function createNativeDependencies(server: Server | null): Dependencies {
     haptics,
     clock: { now: () => new Date() },
     getDeviceLocale,
+    useFontScale,
     splashScreen,
     screenReader,
     applyAppearance,

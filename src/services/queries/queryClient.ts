@@ -1,8 +1,13 @@
 import { MutationCache, QueryClient } from '@tanstack/react-query';
 
-export function createQueryClient(onMutationError: () => void): QueryClient {
+/** Tells the user that a failed mutation was a deletion. */
+export const DELETION_META = { isDeletion: true };
+
+export function createQueryClient(onMutationError: (isDeletion: boolean) => void): QueryClient {
   return new QueryClient({
-    mutationCache: new MutationCache({ onError: onMutationError }),
+    mutationCache: new MutationCache({
+      onError: (_error, _variables, _result, { meta }) => onMutationError(meta === DELETION_META),
+    }),
     defaultOptions: {
       // The default network mode pauses while offline and resumes mutations unasked.
       queries: {

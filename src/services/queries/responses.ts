@@ -2,12 +2,23 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { UseMutationResult } from '@tanstack/react-query';
 
 import type { Responses } from '../../utils/assessment';
+import type { Database } from '../database/Database';
 import { useDatabase } from '../database/DatabaseContext';
 import { readResponses, saveResponse, type ItemResponse } from '../database/responses';
 import { useDependencies } from '../dependencies';
 
-export function getResponsesKey(assessmentId: string | null): unknown[] {
+function getResponsesKey(assessmentId: string | null): unknown[] {
   return ['responses', assessmentId];
+}
+
+export function createResponsesQuery(
+  database: Database,
+  assessmentId: string | null,
+): { queryKey: unknown[]; queryFn(): Promise<Responses> } {
+  return {
+    queryKey: getResponsesKey(assessmentId),
+    queryFn: async () => (assessmentId === null ? {} : readResponses(database, assessmentId)),
+  };
 }
 
 /** A covered screen passes `subscribed: false`, so that an answer does not render it again. */
@@ -16,11 +27,7 @@ export function useResponses(
   { subscribed = true } = {},
 ): Responses | undefined {
   const database = useDatabase();
-  return useQuery({
-    queryKey: getResponsesKey(assessmentId),
-    queryFn: () => (assessmentId === null ? {} : readResponses(database, assessmentId)),
-    subscribed,
-  }).data;
+  return useQuery({ ...createResponsesQuery(database, assessmentId), subscribed }).data;
 }
 
 export function useSaveResponse(

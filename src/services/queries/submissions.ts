@@ -3,15 +3,9 @@ import type { UseMutationResult } from '@tanstack/react-query';
 
 import type { Payload, Submission } from '../../utils/submission';
 import { useDatabase } from '../database/DatabaseContext';
-import { isTeamCodeReserved } from '../database/sharedTeamCodes';
-import {
-  findPendingAssessmentId,
-  listSubmissions,
-  saveConsent,
-  saveSubmissionState,
-} from '../database/submissions';
-import { deliverSubmission } from '../deliverSubmission';
+import { findPendingAssessmentId, listSubmissions } from '../database/submissions';
 import { useDependencies } from '../dependencies';
+import { deliverSubmission, sendSubmissions, stopSubmission, type SendOutcome } from '../sharing';
 import { ASSESSMENTS_KEY } from './assessments';
 import { refreshQueries } from './queryClient';
 
@@ -51,21 +45,14 @@ export function useIsSending(): boolean {
   return useIsMutating({ mutationKey: SUBMISSIONS_KEY }) > 0;
 }
 
-/** Stores the consent and sends each payload once. A reserved team code stops all of them. */
 export function useSendSubmissions(
   assessmentId: string,
-): UseMutationResult<'attempted' | 'teamCodeReserved', Error, Payload[]> {
+): UseMutationResult<SendOutcome, Error, Payload[]> {
   const database = useDatabase();
   const dependencies = useDependencies();
-  return useSubmissionMutation(async payloads => {
-    const company = payloads.find(payload => payload.target === 'company');
-    if (company && (await isTeamCodeReserved(database, company.teamCode, company.submissionId))) {
-      return 'teamCodeReserved';
-    }
-    await saveConsent(database, assessmentId, payloads, dependencies.clock.now());
-    await Promise.all(payloads.map(payload => deliverSubmission(database, dependencies, payload)));
-    return 'attempted';
-  });
+  return useSubmissionMutation(payloads =>
+    sendSubmissions(database, dependencies, assessmentId, payloads),
+  );
 }
 
 export function useRetrySubmission(): UseMutationResult<void, Error, Payload> {
@@ -77,7 +64,5 @@ export function useRetrySubmission(): UseMutationResult<void, Error, Payload> {
 export function useStopSubmission(): UseMutationResult<void, Error, Payload> {
   const database = useDatabase();
   const { clock } = useDependencies();
-  return useSubmissionMutation(payload =>
-    saveSubmissionState(database, payload, { status: 'failed', reason: 'stopped' }, clock.now()),
-  );
+  return useSubmissionMutation(payload => stopSubmission(database, payload, clock.now()));
 }
