@@ -56,6 +56,8 @@ export interface Dependencies {
   haptics: { playSelection(): void };
   clock: { now(): Date };
   getDeviceLocale(): DeviceLocale;
+  /** A hook that returns the system's text size, where 1 is the default. */
+  useFontScale(): number;
   splashScreen: { hide(): void };
   screenReader: { focus(element: HostInstance): void; announce(message: string): void };
   /** Themes what the system draws: the keyboard, system bars and text selection menus. */

@@ -1,0 +1,68 @@
+import { screen } from '@testing-library/react-native';
+
+import { openTab, press } from '../../dev/testing/actions';
+import { TestPhone } from '../../dev/testing/TestPhone';
+
+let phone: TestPhone;
+
+beforeEach(async () => {
+  phone = await TestPhone.create();
+  await phone.seedCompleted();
+});
+
+it('hides the splash screen once the first screen is ready', async () => {
+  await phone.launch();
+
+  expect(phone.splashScreen.hide).toHaveBeenCalledTimes(1);
+});
+
+it('hides the splash screen to show a failure', async () => {
+  phone.failsToOpen = true;
+
+  await phone.launch();
+
+  expect(phone.splashScreen.hide).toHaveBeenCalledTimes(1);
+});
+
+it('opens the unchanged data on a retry after the database failed to open', async () => {
+  phone.failsToOpen = true;
+  await phone.launch();
+  expect(screen.getByText('We can’t open your data')).toBeOnTheScreen();
+  phone.failsToOpen = false;
+
+  await press('Try again');
+
+  expect(await screen.findByText('All five blocks done')).toBeOnTheScreen();
+});
+
+it('asks for an update if the database is from a newer version', async () => {
+  await phone.database.query('PRAGMA user_version = 999');
+
+  await phone.launch();
+
+  expect(screen.getByText('Please update Leeway')).toBeOnTheScreen();
+});
+
+describe('an error while rendering a screen', () => {
+  beforeEach(async () => {
+    // React logs each error that a boundary catches.
+    jest.spyOn(console, 'error').mockImplementation(() => {});
+    await phone.launch();
+    phone.failsToRead = true;
+    await openTab('Info');
+  });
+
+  afterEach(() => jest.mocked(console.error).mockRestore());
+
+  it('reaches the error boundary', async () => {
+    expect(await screen.findByText('Something went wrong')).toBeOnTheScreen();
+  });
+
+  it('is recovered from by a retry', async () => {
+    phone.failsToRead = false;
+
+    await press('Try again');
+
+    expect(await screen.findByText('Your data')).toBeOnTheScreen();
+  });
+});

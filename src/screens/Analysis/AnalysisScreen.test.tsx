@@ -1,0 +1,91 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { press } from '../../../dev/testing/actions';
+import { countRows } from '../../../dev/testing/testDatabase';
+import { TestPhone } from '../../../dev/testing/TestPhone';
+import { countCompletedAssessments } from '../../services/database/assessments';
+
+let phone: TestPhone;
+
+beforeEach(async () => {
+  phone = await TestPhone.create();
+});
+
+it('shows the status of each block', async () => {
+  await phone.seedOpen(24);
+
+  await phone.launch();
+
+  expect(screen.getByRole('button', { name: 'Your tasks' })).toHaveTextContent(/Done/);
+  expect(screen.getByRole('button', { name: 'How work is organised' })).toHaveTextContent(
+    /8 of 20/,
+  );
+  expect(screen.getByRole('button', { name: 'Your workplace' })).toHaveTextContent(/Not started/);
+});
+
+it('opens any block first', async () => {
+  await phone.launch();
+
+  await press('Your workplace');
+
+  expect(await screen.findByText('Item 1 of 16')).toBeOnTheScreen();
+});
+
+it('starts one assessment on a double tap', async () => {
+  await phone.launch();
+  const button = screen.getByRole('button', { name: 'Start' });
+
+  fireEvent.press(button);
+  fireEvent.press(button);
+  await screen.findByText('Item 1 of 16');
+
+  expect(await countRows(phone.database, 'assessments')).toBe(1);
+});
+
+it('keeps the answers if discarding is declined', async () => {
+  await phone.seedOpen(24);
+  await phone.launch();
+
+  await press('Start new analysis');
+  await press('Keep my answers');
+
+  expect(await countRows(phone.database, 'responses')).toBe(24);
+});
+
+it('deletes the answers once discarding is confirmed', async () => {
+  await phone.seedOpen(24);
+  await phone.launch();
+
+  await press('Start new analysis');
+  await press('Discard and start again');
+
+  expect(await countRows(phone.database, 'responses')).toBe(0);
+});
+
+it('starts anew without a question and keeps a completed assessment', async () => {
+  await phone.seedCompleted();
+  await phone.launch();
+
+  await press('Start new analysis');
+
+  expect(await screen.findByText('Item 1 of 16')).toBeOnTheScreen();
+  expect(await countCompletedAssessments(phone.database)).toBe(1);
+});
+
+it('offers to finish an assessment that was closed after its last answer', async () => {
+  await phone.seedOpen(88, { time_pressure: 5 });
+  await phone.launch();
+
+  await press('Finish analysis');
+
+  expect(await screen.findByText(/Your main focus/)).toBeOnTheScreen();
+});
+
+it('opens the top quick win in one tap', async () => {
+  await phone.seedCompleted({ time_pressure: 5 });
+  await phone.launch();
+
+  await press('Sort your tasks');
+
+  expect(await screen.findByText('Why it helps')).toBeOnTheScreen();
+});

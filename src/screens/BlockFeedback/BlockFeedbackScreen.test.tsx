@@ -1,0 +1,117 @@
+import { screen } from '@testing-library/react-native';
+
+import { createResponses, type Means } from '../../../dev/scenarios/seed';
+import { answerItems, press, typeText } from '../../../dev/testing/actions';
+import { content } from '../../../dev/testing/content';
+import { TestPhone } from '../../../dev/testing/TestPhone';
+import { readReflections } from '../../services/database/reflections';
+import { getById } from '../../utils/content';
+
+const AUTONOMY = getById(content.scales, 'autonomy');
+const EMOTIONAL_DEMANDS = getById(content.scales, 'emotional_demands');
+
+let phone: TestPhone;
+
+beforeEach(async () => {
+  phone = await TestPhone.create();
+});
+
+async function openFeedback(means?: Means): Promise<string> {
+  const assessmentId = await phone.seedOpen(16, means);
+  await phone.launch();
+  await press('Your tasks');
+  await screen.findByText(/^Block 1 of 5 done/);
+  return assessmentId;
+}
+
+it('shows the tip of a demand with mean 4.5 (acceptance check 3)', async () => {
+  await phone.launch();
+  await press('Your tasks');
+
+  await answerItems(content.blocks[0]!.items, createResponses(content, { emotional_demands: 4.5 }));
+
+  expect(await screen.findByText(EMOTIONAL_DEMANDS.tip)).toBeOnTheScreen();
+});
+
+it('shows the strongest buffer zone if there is no development field', async () => {
+  await openFeedback({ autonomy: 4, emotional_demands: 1 });
+
+  expect(screen.getByText('Keep this up')).toBeOnTheScreen();
+  expect(screen.getByText(EMOTIONAL_DEMANDS.bufferTip)).toBeOnTheScreen();
+});
+
+it('shows the highest priority of an all-neutral block', async () => {
+  await openFeedback({ emotional_demands: 3.25 });
+
+  expect(screen.getByText('Worth a look')).toBeOnTheScreen();
+  expect(screen.getByText(EMOTIONAL_DEMANDS.tip)).toBeOnTheScreen();
+});
+
+it('leads to the next block', async () => {
+  await openFeedback();
+
+  await press('Next block');
+
+  expect(await screen.findByText('Item 1 of 20')).toBeOnTheScreen();
+});
+
+it('offers no way to change the answers of a completed assessment', async () => {
+  await phone.seedCompleted();
+  await phone.launch();
+
+  await press('Your tasks');
+
+  expect(await screen.findByText(AUTONOMY.tip)).toBeOnTheScreen();
+  expect(screen.queryByText('Change my answers')).toBeNull();
+});
+
+describe('the reflection', () => {
+  it('survives a restart without a save button', async () => {
+    await openFeedback();
+    await typeText(AUTONOMY.reflectionQuestion, 'The rota');
+
+    await phone.restart();
+    await press('Your tasks');
+
+    expect(await screen.findByDisplayValue('The rota')).toBeOnTheScreen();
+  });
+
+  it('is shown again after leaving the screen', async () => {
+    await openFeedback();
+    await typeText(AUTONOMY.reflectionQuestion, 'The rota');
+
+    await press('Back to overview');
+    await press('Your tasks');
+
+    expect(await screen.findByDisplayValue('The rota')).toBeOnTheScreen();
+  });
+
+  it('is limited to 1,000 characters', async () => {
+    await openFeedback();
+
+    expect(screen.getByLabelText(AUTONOMY.reflectionQuestion)).toHaveProp('maxLength', 1000);
+  });
+
+  it('asks before leaving with text that could not be saved', async () => {
+    await openFeedback();
+    phone.shouldFailWrite = () => true;
+    await typeText(AUTONOMY.reflectionQuestion, 'The rota');
+
+    await press('Back to overview');
+
+    expect(screen.getByText('Leave without your note?')).toBeOnTheScreen();
+  });
+
+  it('can be saved again after a failure', async () => {
+    const assessmentId = await openFeedback();
+    phone.shouldFailWrite = () => true;
+    await typeText(AUTONOMY.reflectionQuestion, 'The rota');
+    phone.shouldFailWrite = () => false;
+
+    await press('Save again');
+
+    expect(await readReflections(phone.database, assessmentId)).toEqual({
+      work_content: 'The rota',
+    });
+  });
+});

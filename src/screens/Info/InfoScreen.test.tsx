@@ -1,0 +1,76 @@
+import { screen } from '@testing-library/react-native';
+
+import { openInfoRow, openTab, press, pressInSheet } from '../../../dev/testing/actions';
+import { createTestCompanyPayload } from '../../../dev/testing/payloads';
+import { listNonEmptyTables } from '../../../dev/testing/testDatabase';
+import { TestPhone } from '../../../dev/testing/TestPhone';
+import { saveCheckedIndexes } from '../../services/database/checkedSteps';
+import { addFavorite } from '../../services/database/favorites';
+import { saveReflection } from '../../services/database/reflections';
+import { saveConsent } from '../../services/database/submissions';
+
+let phone: TestPhone;
+
+beforeEach(async () => {
+  phone = await TestPhone.create();
+  const { database, now } = phone;
+  const id = await phone.seedCompleted();
+  await saveReflection(database, id, { blockId: 'work_content', text: 'A note' }, now);
+  await saveConsent(database, id, [createTestCompanyPayload()], now);
+  await saveCheckedIndexes(database, 'plan_your_day', [0]);
+  await addFavorite(database, 'plan_your_day', now);
+  await phone.launch();
+});
+
+async function deleteAllData(): Promise<void> {
+  await openInfoRow('Delete all data');
+  await pressInSheet('Delete all data?', 'Delete all data');
+}
+
+it('returns to Welcome with no records left (acceptance check 11)', async () => {
+  await deleteAllData();
+
+  expect(await screen.findByText('Get started')).toBeOnTheScreen();
+  expect(await listNonEmptyTables(phone.database)).toEqual([]);
+});
+
+it('shows no cached results after deleting all data', async () => {
+  await openTab('Results');
+  await deleteAllData();
+
+  await press('Get started');
+  await openTab('Results');
+
+  expect(await screen.findByText(/^Complete all five blocks to see/)).toBeOnTheScreen();
+});
+
+it('forgets the filters after deleting all data', async () => {
+  await openTab('Results');
+  await press('Demands', 'radio');
+  await deleteAllData();
+  await press('Get started');
+  await phone.seedCompleted();
+  // Starting an assessment makes the app read the seeded one.
+  await press('Start');
+  await press('Close');
+
+  await openTab('Results');
+
+  expect(await screen.findByRole('radio', { name: 'Resources' })).toBeChecked();
+});
+
+it('keeps everything if deleting is declined', async () => {
+  await openInfoRow('Delete all data');
+
+  await press('Keep my data');
+
+  expect(await listNonEmptyTables(phone.database)).toContain('reflections');
+});
+
+it('tells the user if deleting fails', async () => {
+  phone.shouldFailWrite = () => true;
+
+  await deleteAllData();
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/couldn’t be deleted/);
+});

@@ -1,0 +1,142 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { openMeasure, press } from '../../../dev/testing/actions';
+import { content } from '../../../dev/testing/content';
+import { TestPhone } from '../../../dev/testing/TestPhone';
+import { getById, type Clip } from '../../utils/content';
+import { STALL_TIMEOUT_MS } from './usePlayback';
+
+const CLIP = getById(content.measures, 'evening_breathing') as Clip;
+const FAILURE_MESSAGE = 'Media needs a connection; text content is available.';
+
+let phone: TestPhone;
+
+beforeEach(async () => {
+  phone = await TestPhone.create();
+  phone.serverUrl = 'https://server.test';
+  await phone.seedCompleted();
+  await phone.launch();
+  await openMeasure(CLIP.id);
+});
+
+afterEach(() => {
+  jest.useRealTimers();
+});
+
+function queryMediaView(): ReturnType<typeof screen.queryByTestId> {
+  return screen.queryByTestId('media', { includeHiddenElements: true });
+}
+
+function emitMediaEvent(name: string, ...eventArguments: unknown[]): void {
+  act(() => queryMediaView()!.props[name](...eventArguments));
+}
+
+async function playUntil(positionSeconds: number): Promise<void> {
+  await press('Play');
+  emitMediaEvent('onLoad');
+  emitMediaEvent('onProgress', positionSeconds);
+}
+
+it('mounts no media view before Play', () => {
+  expect(queryMediaView()).toBeNull();
+});
+
+it('streams the clip from the server', async () => {
+  await press('Play');
+
+  expect(queryMediaView()).toHaveProp('uri', 'https://server.test/media/evening-breathing.m4a');
+});
+
+it('shows buffering until the clip has loaded', async () => {
+  await press('Play');
+
+  expect(screen.getByText('Loading…')).toBeOnTheScreen();
+});
+
+it('announces the cue of the current position', async () => {
+  const cue = CLIP.cues[2]!;
+
+  await playUntil(cue.startSeconds);
+
+  expect(phone.screenReader.announce).toHaveBeenLastCalledWith(cue.text);
+});
+
+it('pauses', async () => {
+  await playUntil(5);
+
+  await press('Pause');
+
+  expect(queryMediaView()).toHaveProp('paused', true);
+});
+
+it('offers Play after the system interrupts', async () => {
+  await playUntil(5);
+
+  emitMediaEvent('onInterrupt');
+
+  expect(screen.getByLabelText('Play')).toBeOnTheScreen();
+});
+
+it('rewinds no further than the start', async () => {
+  await playUntil(5);
+
+  await press('Back 15 seconds');
+
+  expect(phone.seek).toHaveBeenLastCalledWith(0);
+});
+
+it('lets a screen reader move the position', async () => {
+  await playUntil(5);
+
+  fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'increment' },
+  });
+
+  expect(phone.seek).toHaveBeenLastCalledWith(20);
+});
+
+it('replays from the start', async () => {
+  await playUntil(299);
+  emitMediaEvent('onEnd');
+
+  await press('Play again');
+
+  expect(phone.seek).toHaveBeenLastCalledWith(0);
+});
+
+it('stops playback on leaving the screen', async () => {
+  await playUntil(5);
+
+  await press('Back');
+
+  expect(queryMediaView()).toBeNull();
+});
+
+it('keeps the text readable after an error', async () => {
+  await press('Play');
+
+  emitMediaEvent('onError');
+
+  expect(screen.getByText(FAILURE_MESSAGE)).toBeOnTheScreen();
+  expect(screen.getByText(CLIP.cues[1]!.text)).toBeOnTheScreen();
+});
+
+it('resumes at the same position on a retry', async () => {
+  await playUntil(42);
+  emitMediaEvent('onError');
+
+  await press('Try again');
+  emitMediaEvent('onLoad');
+
+  expect(phone.seek).toHaveBeenLastCalledWith(42);
+});
+
+it('treats a stall as a failure', async () => {
+  await playUntil(5);
+  jest.useFakeTimers();
+  emitMediaEvent('onProgress', 6);
+
+  act(() => jest.advanceTimersByTime(STALL_TIMEOUT_MS));
+
+  expect(screen.getByText(FAILURE_MESSAGE)).toBeOnTheScreen();
+});

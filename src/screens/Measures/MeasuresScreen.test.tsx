@@ -1,0 +1,104 @@
+import { screen } from '@testing-library/react-native';
+
+import type { Means } from '../../../dev/scenarios/seed';
+import { openTab, press } from '../../../dev/testing/actions';
+import { content } from '../../../dev/testing/content';
+import { TestPhone } from '../../../dev/testing/TestPhone';
+
+const TITLES = content.measures.map(measure => measure.title);
+
+let phone: TestPhone;
+
+beforeEach(async () => {
+  phone = await TestPhone.create();
+});
+
+async function openMeasures(means: Means = { time_pressure: 5 }): Promise<void> {
+  await phone.seedCompleted(means);
+  await phone.launch();
+  await openTab('Measures');
+  await screen.findByText(/^Chosen for your results/);
+}
+
+function listShownTitles(): string[] {
+  return TITLES.filter(title => screen.queryByText(title) !== null);
+}
+
+it('shows its empty state on a fresh install (acceptance check 1)', async () => {
+  await phone.launch();
+
+  await openTab('Measures');
+
+  const message = 'Complete all five blocks to get recommendations.';
+  expect(await screen.findByText(message)).toBeOnTheScreen();
+});
+
+describe('a starred measure (acceptance check 6)', () => {
+  beforeEach(async () => {
+    await openMeasures();
+    await press('Add Plan a day that fits to favourites');
+  });
+
+  it('is the only one under the favorites filter', async () => {
+    await press('Favourites', 'checkbox');
+
+    expect(listShownTitles()).toEqual(['Plan a day that fits']);
+  });
+
+  it('stays a favorite after a restart', async () => {
+    await phone.restart();
+
+    await openTab('Measures');
+    await press('Favourites', 'checkbox');
+
+    expect(listShownTitles()).toEqual(['Plan a day that fits']);
+  });
+});
+
+it('reverts a star whose write fails', async () => {
+  await openMeasures();
+  phone.shouldFailWrite = () => true;
+
+  await press('Add Plan a day that fits to favourites');
+
+  expect(screen.getByLabelText('Add Plan a day that fits to favourites')).toBeOnTheScreen();
+});
+
+it('starts with the result that has the highest priority', async () => {
+  await openMeasures({ autonomy: 2, interruptions: 5 });
+
+  expect(screen.getByText('Start here · For: Interruptions')).toBeOnTheScreen();
+});
+
+it('combines the type and quick win filters', async () => {
+  await openMeasures();
+
+  await press('Guide', 'radio');
+  await press('Quick wins', 'checkbox');
+
+  expect(listShownTitles()).toEqual(['Ask for a hand']);
+});
+
+it('explains an empty favorites list', async () => {
+  await openMeasures();
+
+  await press('Favourites', 'checkbox');
+
+  expect(screen.getByText('No favourites yet')).toBeOnTheScreen();
+});
+
+it('clears filters that match nothing', async () => {
+  await openMeasures();
+  await press('Audio', 'radio');
+
+  await press('Clear filters');
+
+  expect(listShownTitles()).toContain('Plan a day that fits');
+});
+
+it('says so and still lists measures if there is no development field', async () => {
+  await openMeasures({ time_pressure: 3.25 });
+
+  expect(screen.getByText(/^You have no development field/)).toBeOnTheScreen();
+  expect(listShownTitles()).toContain('Sort your tasks');
+});

@@ -1,0 +1,80 @@
+import { screen } from '@testing-library/react-native';
+
+import { openInfoRow, openTab, press } from '../../../dev/testing/actions';
+import { CONTENT_BY_LANGUAGE } from '../../../dev/testing/content';
+import { TestPhone } from '../../../dev/testing/TestPhone';
+import { palettes } from '../../components/theme/tokens';
+
+let phone: TestPhone;
+
+beforeEach(async () => {
+  phone = await TestPhone.create();
+});
+
+it("follows the device's language by default", async () => {
+  phone.languageTags = ['de-AT'];
+
+  await phone.launch();
+
+  expect(screen.getByText('Deine Analyse')).toBeOnTheScreen();
+});
+
+it('keeps every answer when the language changes in the middle of a block', async () => {
+  await phone.seedOpen(4);
+  await phone.launch();
+  await press('Continue');
+  await press('Often', 'radio');
+  await press('Close');
+
+  await openInfoRow('Settings');
+  await press('Deutsch', 'radio');
+  await press('Zurück');
+  await press('Analyse', 'tab');
+  await press('Weiter');
+  await press('Zurück');
+
+  expect(screen.getByText(CONTENT_BY_LANGUAGE.de.blocks[0]!.items[4]!.text)).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: 'Oft' })).toBeChecked();
+});
+
+it('keeps the dark appearance across a restart', async () => {
+  await phone.launch();
+  await openInfoRow('Settings');
+  await press('Dark', 'radio');
+
+  await phone.restart();
+
+  expect(screen.getByText('Your analysis')).toHaveStyle({ color: palettes.dark.text });
+});
+
+it('passes the appearance to the system', async () => {
+  await phone.launch();
+  await openInfoRow('Settings');
+
+  await press('Dark', 'radio');
+
+  expect(phone.applyAppearance).toHaveBeenLastCalledWith('dark');
+});
+
+it('reorders the measures for a new team type', async () => {
+  await phone.seedCompleted({ time_pressure: 5 });
+  await phone.launch();
+  await openInfoRow('Settings');
+
+  await press('Field', 'radio');
+  await press('Back');
+  await openTab('Measures');
+
+  const fieldMeasure = CONTENT_BY_LANGUAGE.en.measures.find(({ id }) => id === 'field_day_prep')!;
+  const firstCard = await screen.findByRole('button', { name: /^Start here/ });
+  expect(firstCard).toHaveTextContent(new RegExp(fieldMeasure.title));
+});
+
+it('lists the licenses', async () => {
+  await phone.launch();
+  await openInfoRow('Settings');
+
+  await press('Licences');
+
+  expect(await screen.findByText('Apache-2.0')).toBeOnTheScreen();
+});
