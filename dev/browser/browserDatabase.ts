@@ -9,7 +9,7 @@ import { injectFaults, throwIfActive } from './faults';
 
 const STORAGE_KEY = 'leeway.db';
 
-const sqlJsPromise = initSqlJs({ locateFile: () => wasmUrl });
+export const sqlJsPromise = initSqlJs({ locateFile: () => wasmUrl });
 
 /** Opens the database that IndexedDB holds, and stores it again after each commit. */
 export async function openBrowserDatabase(): Promise<Database> {

@@ -37,8 +37,9 @@ export async function pressInSheet(title: string, name: Name, role = 'button'): 
   await flushUpdates();
 }
 
-export function openTab(name: keyof typeof en.tabs): Promise<void> {
-  return press(name, 'tab');
+export async function openTab(name: keyof typeof en.tabs): Promise<void> {
+  fireEvent.press(await screen.findByTestId(`tab-${name}`));
+  await flushUpdates();
 }
 
 export async function openInfoRow(name: string): Promise<void> {

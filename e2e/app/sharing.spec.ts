@@ -61,7 +61,7 @@ test('visiting every screen makes no request (acceptance check 8)', async ({ app
   await app.consentToResearch();
   await app.consentToCompany(demo.organizationCode, demo.teamCode);
   await app.goBack();
-  for (const row of ['Resources and demands', 'The five areas', 'Privacy', 'Past analyses']) {
+  for (const row of ['Resources and demands', 'The five sides', 'Privacy', 'Past analyses']) {
     await app.openInfoRow(row);
     await app.goBack();
   }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Icon, type Glyph } from './Icon';
@@ -27,7 +27,7 @@ interface ButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Button({
+export const Button = memo(function Button({
   label,
   onPress,
   variant = 'primary',
@@ -58,7 +58,7 @@ export function Button({
       {trailingGlyph && <Icon glyph={trailingGlyph} color={color} size={18} />}
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

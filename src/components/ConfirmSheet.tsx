@@ -17,7 +17,7 @@ interface ConfirmSheetProps {
 }
 
 export function ConfirmSheet(props: ConfirmSheetProps): ReactElement {
-  const confirm = (): void => {
+  const handleConfirm = (): void => {
     props.onClose();
     props.onConfirm();
   };
@@ -32,7 +32,7 @@ export function ConfirmSheet(props: ConfirmSheetProps): ReactElement {
             <Text color="textMuted">{props.text}</Text>
           </Column>
           <Column gap="md">
-            <Button variant="danger" label={props.confirmLabel} onPress={confirm} />
+            <Button variant="danger" label={props.confirmLabel} onPress={handleConfirm} />
             <Button variant="secondary" label={props.cancelLabel} onPress={props.onClose} />
           </Column>
         </Column>

@@ -1,5 +1,5 @@
 import { useContext, useRef, useState, type ReactElement } from 'react';
-import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { FocusedFieldContext } from './screen/useFocusedFieldScroll';
 import { Text } from './Text';
@@ -9,10 +9,9 @@ import { MIN_TOUCH_SIZE, radius, spacing, typography } from './theme/tokens';
 interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   label: string;
   error?: string;
-  style?: StyleProp<ViewStyle>;
 }
 
-export function TextField({ label, error, style, ...props }: TextFieldProps): ReactElement {
+export function TextField({ label, error, ...props }: TextFieldProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const setFocusedField = useContext(FocusedFieldContext);
@@ -25,7 +24,7 @@ export function TextField({ label, error, style, ...props }: TextFieldProps): Re
   };
 
   return (
-    <View ref={fieldRef} style={[styles.field, style]}>
+    <View ref={fieldRef} style={styles.field}>
       {props.multiline ? (
         <Text variant="bodyStrong">{label}</Text>
       ) : (

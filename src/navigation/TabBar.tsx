@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { Icon } from '../components/Icon';
 import { BookOpen, ChartBarDecreasing, ClipboardList, Compass } from '../components/icons';
@@ -18,6 +18,9 @@ const TAB_GLYPHS = {
   Info: BookOpen,
 };
 
+// VoiceOver has no trait for a tab, and would announce no role.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -28,18 +31,15 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           const name = route.name as keyof typeof TAB_GLYPHS;
           const isSelected = index === state.index;
           const color = isSelected ? 'primary' : 'textMuted';
-          const selectTab = (): void => {
-            navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-            navigation.navigate(name);
-          };
           return (
             <Touchable
               key={route.key}
-              role="tab"
+              testID={`tab-${name}`}
+              role={TAB_ROLE}
               aria-selected={isSelected}
               accessibilityShowsLargeContentViewer
               accessibilityLargeContentTitle={t(`tabs.${name}`)}
-              onPress={selectTab}
+              onPress={() => navigation.navigate(name)}
               style={styles.tab}
             >
               <View style={[styles.pill, isSelected && styles.selectedPill]}>
@@ -58,10 +58,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 
 const useStyles = createStylesHook(colors => ({
   bar: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.surface },
-  tabs: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: 0 },
+  tabs: { flexDirection: 'row', paddingHorizontal: 0 },
   tab: {
-    flexGrow: 1,
-    minWidth: '25%',
+    flex: 1,
     alignItems: 'center',
     gap: 2,
     paddingTop: spacing.sm,

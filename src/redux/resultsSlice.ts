@@ -3,10 +3,11 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { ScaleKind } from '../utils/content';
 import type { HistoryEntry } from '../utils/results';
 
-export type EntryPair = [earlier: HistoryEntry, later: HistoryEntry];
+type EntryPair = [earlier: HistoryEntry, later: HistoryEntry];
 
 interface ResultsState {
   scaleKind: ScaleKind;
+  comparedKind: ScaleKind;
   /** Null follows the latest assessment. */
   selectedAssessmentId: string | null;
   /** Null follows the latest two assessments. */
@@ -15,6 +16,7 @@ interface ResultsState {
 
 const initialState: ResultsState = {
   scaleKind: 'resource',
+  comparedKind: 'resource',
   selectedAssessmentId: null,
   comparedPair: null,
 };
@@ -25,6 +27,9 @@ export const resultsSlice = createSlice({
   reducers: {
     setScaleKind(state, action: PayloadAction<ScaleKind>) {
       state.scaleKind = action.payload;
+    },
+    setComparedKind(state, action: PayloadAction<ScaleKind>) {
+      state.comparedKind = action.payload;
     },
     selectAssessment(state, action: PayloadAction<string>) {
       state.selectedAssessmentId = action.payload;
@@ -52,6 +57,7 @@ export const resultsSlice = createSlice({
 
 export const {
   setScaleKind,
+  setComparedKind,
   selectAssessment,
   selectComparedPair,
   deselectAssessment,

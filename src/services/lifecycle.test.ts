@@ -46,7 +46,9 @@ async function share(
     if (outcome === 'stored' || outcome === 'unreachable') {
       deliveredPayloads.push(payload);
     }
-    return outcome;
+    // The server confirms an ID that it holds before it checks the codes.
+    const isHeld = deliveredPayloads.some(held => held.submissionId === payload.submissionId);
+    return isHeld && outcome === 'unknown_code' ? 'stored' : outcome;
   });
   if (canConsent(submission)) {
     await sendSubmissions(database, dependencies, assessmentId, [payload]);

@@ -1,8 +1,8 @@
 import type { Payload, SubmissionState } from '../utils/submission';
 import type { IntakeOutcome } from './api/intakeClient';
 import type { Database } from './database/Database';
-import { isTeamCodeReserved } from './database/sharedTeamCodes';
-import { recordRequest, saveConsent, saveSubmissionState } from './database/submissions';
+import { isTeamCodeReserved, recordRequest } from './database/sharedTeamCodes';
+import { saveConsent, saveSubmissionState } from './database/submissions';
 import type { Dependencies } from './dependencies';
 
 export type SharingDependencies = Pick<Dependencies, 'server' | 'networkMonitor' | 'clock'>;

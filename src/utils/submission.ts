@@ -23,12 +23,18 @@ export type CompanyPayload = PayloadBase & { target: 'company' } & CompanyCodes;
 /** Everything that leaves the phone. */
 export type Payload = ResearchPayload | CompanyPayload;
 
+export type FailureReason = 'unknown_code' | 'rejected' | 'stopped';
+
 export type SubmissionState =
   | { status: 'sent'; reason: null }
   | { status: 'pending'; reason: 'offline' | 'unreachable' }
-  | { status: 'failed'; reason: 'unknown_code' | 'rejected' | 'stopped' };
+  | { status: 'failed'; reason: FailureReason };
 
-export type Submission = SubmissionState & { payload: Payload };
+export type Submission = SubmissionState & {
+  payload: Payload;
+  /** True until it is certain that no request with these codes reached the server. */
+  reservesTeamCode: boolean;
+};
 
 /** Removes whitespace and every kind of dash, which phone keyboards and pasted text produce. */
 export function normalizeCode(code: string): string {

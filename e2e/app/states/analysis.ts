@@ -20,8 +20,8 @@ export const ANALYSIS_STATES: Record<string, AppState> = {
     scenario: 'freshInstall',
     reach: app => app.press(app.t('jobContext.office'), 'radio'),
   },
-  'analysis-fresh': { scenario: 'notStarted' },
-  'analysis-under-way': { scenario: 'halfAnswered' },
+  'analysis-not-started': { scenario: 'notStarted' },
+  'analysis-in-progress': { scenario: 'halfAnswered' },
   'analysis-answered': { scenario: 'allAnswered' },
   'analysis-completed': { scenario: 'completed' },
   'analysis-discard': {

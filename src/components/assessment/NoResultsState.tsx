@@ -28,7 +28,11 @@ export function NoResultsState(props: NoResultsStateProps): ReactElement | null 
   }
   const doneCount = blocks.filter(block => isBlockDone(block, flow.responses)).length;
   return (
-    <EmptyState {...props} actionLabel={t(`analysis.${flow.phase}.link`)} onAction={flow.proceed}>
+    <EmptyState
+      {...props}
+      actionLabel={t(`analysis.${flow.phase}.link`)}
+      onAction={flow.openNextStep}
+    >
       <Row accessible role="img" aria-label={t('analysis.blocksDone', { doneCount })}>
         {blocks.map((block, index) => (
           <View key={block.id} style={[styles.segment, index < doneCount && styles.done]} />

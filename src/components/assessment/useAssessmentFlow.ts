@@ -10,15 +10,15 @@ import { useFinishAssessment } from './useFinishAssessment';
 import { useShowResults } from './useShowResults';
 
 export interface AssessmentFlow {
-  phase: 'fresh' | 'underWay' | 'answered' | 'completed';
+  phase: 'notStarted' | 'inProgress' | 'answered' | 'completed';
   assessment: Assessment | null;
   responses: Responses;
   /** Opens the feedback of a finished block, and the questionnaire of any other. */
   openBlock(block: Block): void;
   /** Opens the next block, or the results if every block is done. */
-  proceed(): void;
+  openNextStep(): void;
   /** Starts a new assessment at its first block. An assessment in progress is discarded. */
-  restart(): void;
+  restartAssessment(): void;
 }
 
 /** The current assessment and the ways to move through it. Undefined while loading. */
@@ -54,7 +54,7 @@ export function useAssessmentFlow(): AssessmentFlow | undefined {
     }
   };
 
-  const proceed = (): void => {
+  const openNextStep = (): void => {
     if (nextBlock) {
       openBlock(nextBlock);
     } else if (assessment) {
@@ -66,10 +66,10 @@ export function useAssessmentFlow(): AssessmentFlow | undefined {
     if (!nextBlock) {
       return isCompleted ? 'completed' : 'answered';
     }
-    return Object.keys(responses).length === 0 ? 'fresh' : 'underWay';
+    return Object.keys(responses).length === 0 ? 'notStarted' : 'inProgress';
   };
 
-  const restart = (): void => openQuestionnaire(blocks[0], true);
+  const restartAssessment = (): void => openQuestionnaire(blocks[0], true);
 
-  return { phase: getPhase(), assessment, responses, openBlock, proceed, restart };
+  return { phase: getPhase(), assessment, responses, openBlock, openNextStep, restartAssessment };
 }

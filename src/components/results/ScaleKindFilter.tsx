@@ -1,31 +1,40 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useDispatch } from 'react-redux';
 
-import { setScaleKind } from '../../redux/resultsSlice';
-import { useAppSelector } from '../../redux/store';
-import { SCALE_KINDS } from '../../utils/content';
+import { SCALE_KINDS, type ScaleKind } from '../../utils/content';
 import { Text } from '../Text';
-import { createStylesHook } from '../theme/ThemeProvider';
+import { createStylesHook, useTheme } from '../theme/ThemeProvider';
 import { radius, spacing } from '../theme/tokens';
 import { Touchable } from '../Touchable';
 
-export function ScaleKindFilter(): ReactElement {
+interface ScaleKindFilterProps {
+  selectedKind: ScaleKind;
+  onSelect(kind: ScaleKind): void;
+}
+
+export function ScaleKindFilter({ selectedKind, onSelect }: ScaleKindFilterProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const dispatch = useDispatch();
-  const selectedKind = useAppSelector(state => state.results.scaleKind);
+  const { hasLargeText } = useTheme();
   return (
-    <View role="radiogroup" aria-label={t('results.kindFilter')} style={styles.track}>
+    <View
+      role="radiogroup"
+      aria-label={t('results.kindFilter')}
+      style={[styles.track, !hasLargeText && styles.row]}
+    >
       {SCALE_KINDS.map(kind => (
         <Touchable
           key={kind}
           role="radio"
           aria-checked={kind === selectedKind}
           hitSlop={spacing.xs}
-          onPress={() => dispatch(setScaleKind(kind))}
-          style={[styles.segment, kind === selectedKind && styles.selected]}
+          onPress={() => onSelect(kind)}
+          style={[
+            styles.segment,
+            !hasLargeText && styles.column,
+            kind === selectedKind && styles.selected,
+          ]}
         >
           <Text variant="captionStrong" color={kind === selectedKind ? 'text' : 'textMuted'}>
             {t(`kind.${kind}.plural`)}
@@ -38,15 +47,13 @@ export function ScaleKindFilter(): ReactElement {
 
 const useStyles = createStylesHook(colors => ({
   track: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
     padding: 3,
     borderRadius: radius.control,
     backgroundColor: colors.surfaceMuted,
   },
+  row: { flexDirection: 'row' },
+  column: { flex: 1 },
   segment: {
-    flexGrow: 1,
-    minWidth: '50%',
     minHeight: 40,
     alignItems: 'center',
     justifyContent: 'center',

@@ -26,7 +26,7 @@ export function AnalysisScreen(): ReactElement {
   if (!flow || latestResults === undefined) {
     return <Screen />;
   }
-  const hasOpenResponses = flow.phase === 'underWay' || flow.phase === 'answered';
+  const hasOpenResponses = flow.phase === 'inProgress' || flow.phase === 'answered';
   const quickWin = latestResults && <QuickWin scores={latestResults.scores} />;
 
   return (
@@ -48,7 +48,7 @@ export function AnalysisScreen(): ReactElement {
         variant="plain"
         glyph={RotateCcw}
         label={t('analysis.startNew')}
-        onPress={hasOpenResponses ? () => setIsConfirmingDiscard(true) : flow.restart}
+        onPress={hasOpenResponses ? () => setIsConfirmingDiscard(true) : flow.restartAssessment}
       />
       {flow.phase === 'completed' ? (
         <Text variant="caption" color="textMuted" centered>
@@ -63,7 +63,7 @@ export function AnalysisScreen(): ReactElement {
           text={t('analysis.discard.text', { count: Object.keys(flow.responses).length })}
           confirmLabel={t('analysis.discard.confirm')}
           cancelLabel={t('analysis.discard.cancel')}
-          onConfirm={flow.restart}
+          onConfirm={flow.restartAssessment}
           onClose={() => setIsConfirmingDiscard(false)}
         />
       )}

@@ -59,7 +59,7 @@ export function ProgressCard({ flow }: { flow: AssessmentFlow }): ReactElement {
         variant="inverse"
         label={t(`analysis.${phase}.action`)}
         trailingGlyph={ArrowRight}
-        onPress={flow.proceed}
+        onPress={flow.openNextStep}
       />
     </Column>
   );

@@ -26,7 +26,7 @@ export function FeedbackActions({ assessmentId, nextBlock }: FeedbackActionsProp
     return () => clearTimeout(timer);
   }, []);
 
-  const proceed = (): void => {
+  const openNextStep = (): void => {
     if (nextBlock) {
       const params = { assessmentId, blockId: nextBlock.id };
       navigation.dispatch(StackActions.replace('Questionnaire', params));
@@ -40,7 +40,7 @@ export function FeedbackActions({ assessmentId, nextBlock }: FeedbackActionsProp
       <Button
         label={t(nextBlock ? 'feedback.nextBlock' : 'analysis.completed.action')}
         disabled={!isEnabled}
-        onPress={proceed}
+        onPress={openNextStep}
       />
       <Button
         variant="plain"

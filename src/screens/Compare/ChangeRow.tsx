@@ -27,7 +27,7 @@ export function ChangeRow({ change, assessmentId }: ChangeRowProps): ReactElemen
   const navigation = useNavigation();
   const { formatMean, formatDelta } = useFormatters();
   const { scale, delta, meaning } = change;
-  const sloped = delta > 0 ? ArrowUpRight : ArrowDownRight;
+  const directionGlyph = delta > 0 ? ArrowUpRight : ArrowDownRight;
   const values = {
     name: scale.name,
     earlierMean: formatMean(change.earlierMean),
@@ -43,7 +43,7 @@ export function ChangeRow({ change, assessmentId }: ChangeRowProps): ReactElemen
       trailing={
         <Badge
           label={values.delta}
-          glyph={delta === 0 ? ArrowRight : sloped}
+          glyph={delta === 0 ? ArrowRight : directionGlyph}
           tone={MEANING_TONES[meaning]}
         />
       }

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
 
 import { ListCard } from '../../components/Card';
 import { ScaleKindFilter } from '../../components/results/ScaleKindFilter';
 import { Text } from '../../components/Text';
+import { setComparedKind } from '../../redux/resultsSlice';
 import { useAppSelector } from '../../redux/store';
 import { useResults } from '../../services/queries/results';
 import { compareScores, countChanges } from '../../utils/comparison';
@@ -16,7 +18,8 @@ interface ChangesProps {
 
 export function Changes({ earlierId, laterId }: ChangesProps): ReactElement | null {
   const { t } = useTranslation();
-  const kind = useAppSelector(state => state.results.scaleKind);
+  const dispatch = useDispatch();
+  const kind = useAppSelector(state => state.results.comparedKind);
   const earlier = useResults(earlierId);
   const later = useResults(laterId);
   if (!earlier || !later) {
@@ -26,7 +29,7 @@ export function Changes({ earlierId, laterId }: ChangesProps): ReactElement | nu
   const betterCount = countChanges(changes, 'better');
   const harderCount = countChanges(changes, 'harder');
 
-  const summarize = (): string => {
+  const createSummary = (): string => {
     if (betterCount === 0) {
       return harderCount === 0
         ? t('compare.summary.same')
@@ -40,9 +43,12 @@ export function Changes({ earlierId, laterId }: ChangesProps): ReactElement | nu
   return (
     <>
       <Text variant="title" role="heading">
-        {summarize()}
+        {createSummary()}
       </Text>
-      <ScaleKindFilter />
+      <ScaleKindFilter
+        selectedKind={kind}
+        onSelect={newKind => dispatch(setComparedKind(newKind))}
+      />
       <ListCard>
         {changes
           .filter(change => change.scale.kind === kind)

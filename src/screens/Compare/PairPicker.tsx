@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
+import { EqualColumns } from '../../components/EqualColumns';
 import { Icon } from '../../components/Icon';
 import { ChevronDown } from '../../components/icons';
 import { AssessmentPicker } from '../../components/results/AssessmentPicker';
@@ -62,18 +63,15 @@ interface PairPickerProps {
 
 export function PairPicker({ earlier, later }: PairPickerProps): ReactElement {
   return (
-    <Row wrap gap="md">
+    <EqualColumns minColumnWidth={130}>
       <EntryField side="earlier" entry={earlier} otherEntry={later} />
       <EntryField side="later" entry={later} otherEntry={earlier} />
-    </Row>
+    </EqualColumns>
   );
 }
 
 const useStyles = createStylesHook(colors => ({
   field: {
-    flexGrow: 1,
-    minWidth: '45%',
-    maxWidth: '100%',
     paddingHorizontal: spacing.md,
     paddingVertical: 10,
     borderRadius: radius.control,

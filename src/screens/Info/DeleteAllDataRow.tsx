@@ -15,7 +15,7 @@ export function DeleteAllDataRow({ completedCount }: { completedCount: number })
   const { mutate: deleteAllData } = useDeleteAllData();
   const [isConfirming, setIsConfirming] = useState(false);
 
-  const confirm = (): void => {
+  const handleConfirm = (): void => {
     dispatch(resetState());
     deleteAllData();
   };
@@ -35,7 +35,7 @@ export function DeleteAllDataRow({ completedCount }: { completedCount: number })
           text={t('deleteAll.text', { count: completedCount })}
           confirmLabel={t('deleteAll.action')}
           cancelLabel={t('deleteAll.cancel')}
-          onConfirm={confirm}
+          onConfirm={handleConfirm}
           onClose={() => setIsConfirming(false)}
         />
       )}

@@ -88,7 +88,7 @@ it('rewinds no further than the start', async () => {
 it('lets a screen reader move the position', async () => {
   await playUntil(5);
 
-  fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+  fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
     nativeEvent: { actionName: 'increment' },
   });
 

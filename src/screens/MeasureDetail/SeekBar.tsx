@@ -37,7 +37,8 @@ export function SeekBar({ positionSeconds, durationSeconds, onSeek }: SeekBarPro
     <View>
       <View
         accessible
-        role="slider"
+        // iOS maps no trait to role="slider".
+        accessibilityRole="adjustable"
         aria-label={t('player.position')}
         aria-valuemin={0}
         aria-valuemax={durationSeconds}

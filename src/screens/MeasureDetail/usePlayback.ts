@@ -30,7 +30,11 @@ export function usePlayback(clip: Clip): Playback {
   // A stall raises no error on iOS, so a position that stops changing counts as a failure.
   useEffect(() => {
     if (status === 'playing') {
-      const timer = setTimeout(() => setStatus('failed'), STALL_TIMEOUT_MS);
+      // Android runs overdue timers together on return from the background, after a pause.
+      const timer = setTimeout(
+        () => setStatus(current => (current === 'playing' ? 'failed' : current)),
+        STALL_TIMEOUT_MS,
+      );
       return () => clearTimeout(timer);
     }
   }, [status, positionSeconds]);

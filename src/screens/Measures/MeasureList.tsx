@@ -68,7 +68,7 @@ export function MeasureList({ results, favoriteIds }: MeasureListProps): ReactEl
             illustration={emptyCause === 'noFavorites' ? 'anchor' : 'signpost'}
             title={t(`measures.${emptyCause}.title`)}
             text={t(`measures.${emptyCause}.text`)}
-            actionLabel={t('measures.showAll')}
+            actionLabel={t('measures.clearFilters')}
             onAction={() => dispatch(clearMeasureFilters())}
           />
         }

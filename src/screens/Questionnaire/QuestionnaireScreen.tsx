@@ -5,7 +5,12 @@ import { Screen } from '../../components/screen/Screen';
 import { useContent } from '../../services/content/ContentContext';
 import { useResponses } from '../../services/queries/responses';
 import { getById } from '../../utils/content';
-import { Questionnaire } from './Questionnaire';
+import { QuestionnaireView } from './QuestionnaireView';
+import { useQuestionnaire, type QuestionnaireOptions } from './useQuestionnaire';
+
+function Questionnaire(options: QuestionnaireOptions): ReactElement {
+  return <QuestionnaireView block={options.block} {...useQuestionnaire(options)} />;
+}
 
 type Props = StaticScreenProps<{ assessmentId: string; blockId: string }>;
 

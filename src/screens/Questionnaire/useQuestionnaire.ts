@@ -1,5 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import { useFinishAssessment } from '../../components/assessment/useFinishAssessment';
 import { DOUBLE_TAP_INTERVAL_MS } from '../../components/theme/tokens';
@@ -15,7 +16,8 @@ export interface QuestionnaireOptions {
   responses: Responses;
 }
 
-interface QuestionnaireState {
+/** The functions keep their identity, so that a tap renders only the controls that it changes. */
+export interface QuestionnaireState {
   item: Item;
   itemIndex: number;
   selectedValue: ResponseValue | undefined;
@@ -42,15 +44,12 @@ export function useQuestionnaire({
     throw new RangeError(`itemIndex must be below ${block.items.length}, received ${itemIndex}`);
   }
 
-  const selectValue = useCallback(
-    (value: ResponseValue) => {
-      lastNextTimeMs.current = -Infinity;
-      haptics.playSelection();
-      // The user may have moved on before the write fails, so return to this item.
-      saveResponse({ itemId: item.id, value }).catch(() => setItemIndex(itemIndex));
-    },
-    [haptics, saveResponse, item.id, itemIndex],
-  );
+  const selectValue = useLatestCallback((value: ResponseValue) => {
+    lastNextTimeMs.current = -Infinity;
+    haptics.playSelection();
+    // The user may have moved on before the write fails, so return to this item.
+    saveResponse({ itemId: item.id, value }).catch(() => setItemIndex(itemIndex));
+  });
 
   const finishBlock = (): void =>
     finishAssessment(assessmentId, storedResponses => {
@@ -62,7 +61,7 @@ export function useQuestionnaire({
       }
     });
 
-  const goToNext = (): void => {
+  const goToNext = useLatestCallback(() => {
     const timeMs = clock.now().getTime();
     if (Math.abs(timeMs - lastNextTimeMs.current) < DOUBLE_TAP_INTERVAL_MS) {
       return;
@@ -73,12 +72,12 @@ export function useQuestionnaire({
     } else {
       finishBlock();
     }
-  };
+  });
 
-  const goToPrevious = (): void => {
+  const goToPrevious = useLatestCallback(() => {
     lastNextTimeMs.current = -Infinity;
     setItemIndex(itemIndex - 1);
-  };
+  });
 
   const isSavingItem = isPending && variables.itemId === item.id;
   const selectedValue = isSavingItem ? variables.value : responses[item.id];

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useDispatch } from 'react-redux';
 
 import { Card } from '../../components/Card';
 import { Illustration } from '../../components/Illustration';
@@ -12,6 +13,7 @@ import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { spacing } from '../../components/theme/tokens';
 import { Touchable } from '../../components/Touchable';
+import { setScaleKind } from '../../redux/resultsSlice';
 import { useAppSelector } from '../../redux/store';
 import { useContent } from '../../services/content/ContentContext';
 import { useFormatters } from '../../services/localization/LocalizationProvider';
@@ -22,12 +24,13 @@ export function AllScales({ results }: { results: Results }): ReactElement {
   const { t } = useTranslation();
   const { blocks } = useContent();
   const { formatMean } = useFormatters();
+  const dispatch = useDispatch();
   const kind = useAppSelector(state => state.results.scaleKind);
   const getLinkProps = useScoreLink(results.assessment.id);
 
   return (
     <Section title={t('results.allScales')}>
-      <ScaleKindFilter />
+      <ScaleKindFilter selectedKind={kind} onSelect={newKind => dispatch(setScaleKind(newKind))} />
       <Text variant="caption" color="textMuted">
         {t(`kind.${kind}.barHint`)}
       </Text>

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { ListCard } from '../../components/Card';
+import { EqualColumns } from '../../components/EqualColumns';
 import { Icon } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
@@ -56,7 +56,7 @@ export function MostRelevant({ results }: { results: Results }): ReactElement {
       {bufferZones.length === 0 ? (
         <Notice glyph={ZONE_GLYPHS.buffer} tone="neutral" text={t('results.noBuffer')} />
       ) : (
-        <View style={styles.tiles}>
+        <EqualColumns minColumnWidth={150}>
           {bufferZones.map(score => (
             <Touchable
               key={score.scale.id}
@@ -73,19 +73,15 @@ export function MostRelevant({ results }: { results: Results }): ReactElement {
               </Text>
             </Touchable>
           ))}
-        </View>
+        </EqualColumns>
       )}
     </Section>
   );
 }
 
 const useStyles = createStylesHook(colors => ({
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  // Two share a line if their labels fit; otherwise each takes its own.
   tile: {
     flexGrow: 1,
-    minWidth: '45%',
-    maxWidth: '100%',
     padding: spacing.lg,
     borderRadius: radius.card,
     backgroundColor: colors.bufferTint,

@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
+import { EqualColumns } from '../../components/EqualColumns';
 import { ArrowLeftRight, Send } from '../../components/icons';
-import { Row } from '../../components/Stack';
 import { useCompletedCount } from '../../services/queries/results';
 
 export function ResultsActions({ assessmentId }: { assessmentId: string }): ReactElement {
@@ -13,14 +12,13 @@ export function ResultsActions({ assessmentId }: { assessmentId: string }): Reac
   const navigation = useNavigation();
   const completedCount = useCompletedCount() ?? 0;
   return (
-    <Row wrap gap="md">
+    <EqualColumns minColumnWidth={150}>
       {completedCount >= 2 && (
         <Button
           variant="secondary"
           glyph={ArrowLeftRight}
           label={t('compare.title')}
           onPress={() => navigation.navigate('Compare')}
-          style={styles.button}
         />
       )}
       <Button
@@ -28,12 +26,7 @@ export function ResultsActions({ assessmentId }: { assessmentId: string }): Reac
         glyph={Send}
         label={t('results.share')}
         onPress={() => navigation.navigate('Share', { assessmentId })}
-        style={styles.button}
       />
-    </Row>
+    </EqualColumns>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { flexGrow: 1, minWidth: '47%' },
-});

@@ -29,7 +29,7 @@ it('keeps every answer when the language changes in the middle of a block', asyn
   await openInfoRow('Settings');
   await press('Deutsch', 'radio');
   await press('Zurück');
-  await press('Analyse', 'tab');
+  await openTab('Analysis');
   await press('Weiter');
   await press('Zurück');
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { Controller, useFormState, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { Column, Row } from '../../components/Stack';
+import { EqualColumns } from '../../components/EqualColumns';
+import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { useAnnouncement } from '../../components/useAnnouncement';
@@ -16,9 +16,11 @@ const MAX_CODE_INPUT_LENGTH = 40;
 interface CodeFieldsProps {
   control: Control<ShareValues>;
   disabled: boolean;
+  /** The server may hold the submission, and would confirm it whatever other codes were sent. */
+  locked: boolean;
 }
 
-export function CodeFields({ control, disabled }: CodeFieldsProps): ReactElement {
+export function CodeFields({ control, disabled, locked }: CodeFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { errors } = useFormState({ control });
   const reservedMessage = errors.root?.teamCodeReserved?.message;
@@ -26,7 +28,7 @@ export function CodeFields({ control, disabled }: CodeFieldsProps): ReactElement
 
   return (
     <Column gap="sm">
-      <Row wrap alignTop gap="md">
+      <EqualColumns minColumnWidth={140}>
         {CODE_NAMES.map(name => (
           <Controller
             key={name}
@@ -43,18 +45,22 @@ export function CodeFields({ control, disabled }: CodeFieldsProps): ReactElement
                 value={field.value}
                 onChangeText={field.onChange}
                 error={fieldState.error?.message}
-                readOnly={disabled}
+                readOnly={disabled || locked}
                 maxLength={MAX_CODE_INPUT_LENGTH}
                 autoCapitalize="characters"
                 autoComplete="off"
                 autoCorrect={false}
                 spellCheck={false}
-                style={styles.field}
               />
             )}
           />
         ))}
-      </Row>
+      </EqualColumns>
+      {locked && (
+        <Text variant="caption" color="textMuted">
+          {t('share.codesLocked')}
+        </Text>
+      )}
       {reservedMessage !== undefined && (
         <Text variant="caption" color="danger" role="alert">
           {reservedMessage}
@@ -63,7 +69,3 @@ export function CodeFields({ control, disabled }: CodeFieldsProps): ReactElement
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  field: { flexGrow: 1, flexBasis: 140 },
-});

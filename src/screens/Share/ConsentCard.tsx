@@ -21,18 +21,20 @@ import type { ShareValues } from './useShareForm';
 interface ConsentCardProps {
   target: Target;
   control: Control<ShareValues>;
-  failureReason: Submission['reason'] | undefined;
+  /** The target's failed or stopped submission, if any. */
+  submission: Submission | undefined;
   disabled: boolean;
 }
 
 export function ConsentCard({
   target,
   control,
-  failureReason,
+  submission,
   disabled,
 }: ConsentCardProps): ReactElement {
   const { t } = useTranslation();
   const { field } = useController({ control, name: target });
+  const failureReason = submission?.reason;
   return (
     <Card style={styles.card}>
       <ListRow
@@ -60,7 +62,13 @@ export function ConsentCard({
       )}
       {field.value && (
         <Column gap="md" style={styles.details}>
-          {target === 'company' && <CodeFields control={control} disabled={disabled} />}
+          {target === 'company' && (
+            <CodeFields
+              control={control}
+              disabled={disabled}
+              locked={submission?.reservesTeamCode ?? false}
+            />
+          )}
           <Notice glyph={UsersRound} tone="neutral" text={t(`share.${target}.recipient`)} />
         </Column>
       )}

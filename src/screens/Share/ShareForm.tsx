@@ -31,7 +31,7 @@ export function ShareForm({ header, server, results, submissions }: ShareFormPro
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDate } = useFormatters();
-  const { form, payloads, send, attemptCount } = useShareForm(results, submissions);
+  const { form, payloads, sendPayloads, attemptCount } = useShareForm(results, submissions);
   const isSending = useIsSending() || form.formState.isSubmitting;
   const showsForm = payloads.length > 0 || submissions.every(canConsent);
 
@@ -45,7 +45,7 @@ export function ShareForm({ header, server, results, submissions }: ShareFormPro
             label={t(isSending ? 'share.sending' : 'share.send')}
             disabled={payloads.length === 0}
             busy={isSending}
-            onPress={send}
+            onPress={sendPayloads}
           />
         ) : (
           <Button variant="secondary" label={t('common.done')} onPress={navigation.goBack} />
@@ -72,7 +72,7 @@ export function ShareForm({ header, server, results, submissions }: ShareFormPro
             key={target}
             target={target}
             control={form.control}
-            failureReason={submission?.reason}
+            submission={submission}
             disabled={isSending}
           />
         );

@@ -26,7 +26,7 @@ export function StatusCard({ submission, isSending, onStop }: StatusCardProps): 
   const { mutate: stopSubmission } = useStopSubmission();
   const { payload, status, reason } = submission;
 
-  const stop = (): void => {
+  const handleStop = (): void => {
     onStop();
     stopSubmission(payload);
   };
@@ -59,7 +59,12 @@ export function StatusCard({ submission, isSending, onStop }: StatusCardProps): 
               busy={retry.isPending}
               onPress={() => retry.mutate(payload)}
             />
-            <Button variant="plain" label={t('share.stop')} disabled={isSending} onPress={stop} />
+            <Button
+              variant="plain"
+              label={t('share.stop')}
+              disabled={isSending}
+              onPress={handleStop}
+            />
           </Column>
         </>
       )}

@@ -167,6 +167,14 @@ describe('a reply that is lost after the server stored the row', () => {
     expect(stub.storedSubmissionIds.size).toBe(1);
   });
 
+  it('locks the codes after Stop trying', async () => {
+    await press('Stop trying');
+
+    await press('Share with my company', 'switch');
+
+    expect(screen.getByLabelText('Team code')).toHaveProp('readOnly', true);
+  });
+
   it('leaves one row when shared again after Stop trying', async () => {
     await press('Stop trying');
     await phone.restart();

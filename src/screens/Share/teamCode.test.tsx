@@ -34,6 +34,13 @@ async function shareNextAssessment(teamCode?: string): Promise<void> {
   await press('Send');
 }
 
+async function deleteSharedAssessment(): Promise<void> {
+  await press('Done');
+  await openInfoRow('Past analyses');
+  await press(/^Delete the analysis/);
+  await press('Delete analysis');
+}
+
 it('refuses a second assessment for one team code, however it is typed', async () => {
   await sendUntil('Sent');
 
@@ -45,10 +52,7 @@ it('refuses a second assessment for one team code, however it is typed', async (
 
 it('refuses it after the shared assessment is deleted', async () => {
   await sendUntil('Sent');
-  await press('Done');
-  await openInfoRow('Past analyses');
-  await press(/^Delete the analysis/);
-  await press('Delete analysis');
+  await deleteSharedAssessment();
 
   await shareNextAssessment();
 
@@ -78,6 +82,16 @@ it('accepts it if the stopped submission never left the phone', async () => {
   phone.isConnected = false;
   await sendUntil('Pending');
   await press('Stop trying');
+
+  await shareNextAssessment();
+
+  expect(await screen.findByText('Sent')).toBeOnTheScreen();
+});
+
+it('accepts it if the deleted assessment never left the phone', async () => {
+  phone.isConnected = false;
+  await sendUntil('Pending');
+  await deleteSharedAssessment();
 
   await shareNextAssessment();
 

@@ -35,9 +35,9 @@ function createDefaultValues(submissions: Submission[]): ShareValues {
 
 interface ShareForm {
   form: UseFormReturn<ShareValues>;
-  /** The objects that the preview shows and `send` sends. */
+  /** The objects that the preview shows and `sendPayloads` sends. */
   payloads: Payload[];
-  send(): void;
+  sendPayloads(): void;
   /** Counts finished attempts, also those that the form's validation stopped. */
   attemptCount: number;
 }
@@ -63,7 +63,7 @@ export function useShareForm(results: Results, submissions: Submission[]): Share
     createCompanyPayload(getSubmissionId('company'), results, blocks, { orgCode, teamCode }),
   ].filter(({ target }) => consents[target] && canConsent(findSubmission(submissions, target)));
 
-  const send = form.handleSubmit(async () => {
+  const sendPayloads = form.handleSubmit(async () => {
     // The query client reports a failed write.
     const outcome = await sendSubmissions(payloads).catch(() => null);
     if (outcome === 'teamCodeReserved') {
@@ -71,5 +71,5 @@ export function useShareForm(results: Results, submissions: Submission[]): Share
     }
   });
 
-  return { form, payloads, send, attemptCount: form.formState.submitCount };
+  return { form, payloads, sendPayloads, attemptCount: form.formState.submitCount };
 }

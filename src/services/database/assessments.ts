@@ -6,6 +6,7 @@ import { toLocalTime } from '../../utils/localTime';
 import type { HistoryEntry } from '../../utils/results';
 import type { ScaleScore } from '../../utils/scoring';
 import type { Database, SqlStatement } from './Database';
+import { buildUnsentReleaseStatement } from './sharedTeamCodes';
 
 const SELECT_ASSESSMENTS = `
   SELECT id, status, job_context AS jobContext, completed_local_time AS completedLocalTime
@@ -101,5 +102,8 @@ export function completeAssessment(
 }
 
 export function deleteAssessment(database: Database, id: string): Promise<void> {
-  return database.executeBatch([['DELETE FROM assessments WHERE id = ?', [id]]]);
+  return database.executeBatch([
+    buildUnsentReleaseStatement(id),
+    ['DELETE FROM assessments WHERE id = ?', [id]],
+  ]);
 }

@@ -1,9 +1,9 @@
 /**
  * A phone shares one assessment per team code; otherwise one person could fill a team of five.
  * A submission reserves its code at consent, and releases it only if no request can have arrived.
- * The statements run in the same transaction as the submission's own row.
+ * The built statements run in the same transaction as the submission's own row.
  */
-import type { Payload } from '../../utils/submission';
+import type { FailureReason, Payload } from '../../utils/submission';
 import type { Database, SqlStatement } from './Database';
 
 export async function isTeamCodeReserved(
@@ -33,24 +33,38 @@ export function buildReserveStatements(payload: Payload): SqlStatement[] {
   ];
 }
 
-export function buildDeliveryCountStatements(payload: Payload, delta: 1 | -1): SqlStatement[] {
-  if (payload.target !== 'company') {
-    return [];
+/** Call before each request: from here on the server may hold the payload. */
+export async function recordRequest(database: Database, payload: Payload): Promise<void> {
+  if (payload.target === 'company') {
+    await database.executeBatch([
+      [
+        'UPDATE shared_team_codes SET request_count = request_count + 1 WHERE team_code = ?',
+        [payload.teamCode],
+      ],
+    ]);
   }
-  return [
-    [
-      `UPDATE shared_team_codes SET possible_delivery_count = possible_delivery_count + ?
-      WHERE team_code = ?`,
-      [delta, payload.teamCode],
-    ],
-  ];
 }
 
-export function buildReleaseStatements({ submissionId }: Payload): SqlStatement[] {
+export function buildReleaseStatements(
+  submissionId: string,
+  reason: FailureReason,
+): SqlStatement[] {
+  const deleteSql = 'DELETE FROM shared_team_codes WHERE submission_id = ?';
+  const sqlByReason = {
+    // The server answers 201 to an ID that it holds, so this proves that no request was stored.
+    unknown_code: deleteSql,
+    // A rejection accounts for the latest request only.
+    rejected: `${deleteSql} AND request_count = 1`,
+    stopped: `${deleteSql} AND request_count = 0`,
+  };
+  return [[sqlByReason[reason], [submissionId]]];
+}
+
+/** Releases the code of a deleted assessment's submission if that never left the phone. */
+export function buildUnsentReleaseStatement(assessmentId: string): SqlStatement {
   return [
-    [
-      'DELETE FROM shared_team_codes WHERE submission_id = ? AND possible_delivery_count = 0',
-      [submissionId],
-    ],
+    `DELETE FROM shared_team_codes WHERE request_count = 0
+    AND submission_id IN (SELECT id FROM submissions WHERE assessment_id = ?)`,
+    [assessmentId],
   ];
 }

@@ -1,20 +1,24 @@
 import type { Payload, Submission, SubmissionState } from '../../utils/submission';
 import type { Database, SqlStatement } from './Database';
-import {
-  buildDeliveryCountStatements,
-  buildReleaseStatements,
-  buildReserveStatements,
-} from './sharedTeamCodes';
+import { buildReleaseStatements, buildReserveStatements } from './sharedTeamCodes';
 
 export async function listSubmissions(
   database: Database,
   assessmentId: string,
 ): Promise<Submission[]> {
-  const rows = await database.query<SubmissionState & { payload: string }>(
-    'SELECT status, reason, payload FROM submissions WHERE assessment_id = ?',
+  const rows = await database.query<
+    SubmissionState & { payload: string; reservationCount: number }
+  >(
+    `SELECT status, reason, payload,
+      (SELECT COUNT(*) FROM shared_team_codes WHERE submission_id = id) AS reservationCount
+    FROM submissions WHERE assessment_id = ?`,
     [assessmentId],
   );
-  return rows.map(row => ({ ...row, payload: JSON.parse(row.payload) as Payload }));
+  return rows.map(({ payload, reservationCount, ...state }) => ({
+    ...state,
+    payload: JSON.parse(payload) as Payload,
+    reservesTeamCode: reservationCount > 0,
+  }));
 }
 
 /** Returns the ID of the latest assessment that has a pending submission. */
@@ -55,26 +59,24 @@ export function saveConsent(
   );
 }
 
-/** Call before each request: from here on the server may hold the payload. */
-export async function recordRequest(database: Database, payload: Payload): Promise<void> {
-  if (payload.target === 'company') {
-    await database.executeBatch(buildDeliveryCountStatements(payload, +1));
-  }
-}
-
 export function saveSubmissionState(
   database: Database,
   payload: Payload,
-  { status, reason }: SubmissionState,
+  state: SubmissionState,
   now: Date,
 ): Promise<void> {
-  const wasRefused = reason === 'unknown_code' || reason === 'rejected';
   return database.executeBatch([
     [
       `UPDATE submissions SET status = ?, reason = ?, sent_at = ? WHERE id = ? AND status <> 'sent'`,
-      [status, reason, status === 'sent' ? now.toISOString() : null, payload.submissionId],
+      [
+        state.status,
+        state.reason,
+        state.status === 'sent' ? now.toISOString() : null,
+        payload.submissionId,
+      ],
     ],
-    ...(wasRefused ? buildDeliveryCountStatements(payload, -1) : []),
-    ...(status === 'failed' ? buildReleaseStatements(payload) : []),
+    ...(state.status === 'failed'
+      ? buildReleaseStatements(payload.submissionId, state.reason)
+      : []),
   ]);
 }

@@ -6,12 +6,12 @@ import type { MediaViewHandle, MediaViewProps } from '../dependencies';
 import { INTERRUPT_DELAY_MS, MediaView } from './MediaView';
 
 const mockSeek = jest.fn();
+const mockPause = jest.fn();
 
 jest.mock('react-native-video', () => ({
   __esModule: true,
-  ViewType: { TEXTURE: 0 },
   default: ({ ref }: { ref: { current: unknown } }) => {
-    ref.current = { seek: mockSeek };
+    ref.current = { seek: mockSeek, pause: mockPause };
     return null;
   },
 }));
@@ -141,6 +141,14 @@ describe('interruptions', () => {
     jest.advanceTimersByTime(INTERRUPT_DELAY_MS);
 
     expect(props.onInterrupt).not.toHaveBeenCalled();
+  });
+
+  it('pauses the player directly when headphones are unplugged', () => {
+    mockPause.mockClear();
+
+    renderMediaView().videoProps.onAudioBecomingNoisy();
+
+    expect(mockPause).toHaveBeenCalledTimes(1);
   });
 
   it('reports playback that the lock screen resumed', () => {

@@ -1,9 +1,5 @@
 import { useEffect, useImperativeHandle, useMemo, useRef, type ReactElement } from 'react';
-import Video, {
-  ViewType,
-  type OnPlaybackStateChangedData,
-  type VideoRef,
-} from 'react-native-video';
+import Video, { type OnPlaybackStateChangedData, type VideoRef } from 'react-native-video';
 
 import { REQUEST_HEADERS } from '../api/requestHeaders';
 import type { MediaViewProps } from '../dependencies';
@@ -49,6 +45,12 @@ export function MediaView({
 
   useEffect(() => cancelInterrupt, []);
 
+  // Android applies no props in the background, so the paused prop alone would not stop the sound.
+  function interruptPlayback(): void {
+    videoRef.current?.pause();
+    onInterrupt();
+  }
+
   // Android reports a pause from the lock screen, the start of buffering and the end of the clip
   // with the same event. It is an interruption only if neither onBuffer nor onEnd follows it.
   function handlePlaybackStateChange({ isPlaying, isSeeking }: OnPlaybackStateChangedData): void {
@@ -67,8 +69,6 @@ export function MediaView({
       paused={paused}
       style={style}
       resizeMode="contain"
-      // Android does not clip the default SurfaceView to rounded corners.
-      viewType={ViewType.TEXTURE}
       ignoreSilentSwitch="ignore"
       playInBackground={isAudio}
       // On Android this starts the foreground service that background audio requires.
@@ -83,10 +83,10 @@ export function MediaView({
         onBuffer(isBuffering);
       }}
       onPlaybackStateChanged={handlePlaybackStateChange}
-      onAudioBecomingNoisy={() => onInterrupt()}
+      onAudioBecomingNoisy={interruptPlayback}
       onAudioFocusChanged={({ hasAudioFocus }) => {
         if (!hasAudioFocus) {
-          onInterrupt();
+          interruptPlayback();
         }
       }}
       onEnd={() => {

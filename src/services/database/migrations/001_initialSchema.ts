@@ -58,10 +58,9 @@ export const initialSchema: string[] = [
   )`,
   // No foreign key: a row outlives its assessment, or deleting one would allow a second share.
   `CREATE TABLE shared_team_codes (
-    team_code TEXT NOT NULL,
+    team_code TEXT NOT NULL PRIMARY KEY,
     submission_id TEXT NOT NULL,
-    possible_delivery_count INTEGER NOT NULL DEFAULT 0,
-    PRIMARY KEY (team_code)
+    request_count INTEGER NOT NULL DEFAULT 0
   )`,
   `CREATE TABLE preferences (
     name TEXT NOT NULL PRIMARY KEY,

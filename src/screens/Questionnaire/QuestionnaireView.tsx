@@ -1,35 +1,42 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { Button } from '../../components/Button';
-import { ProgressBar } from '../../components/ProgressBar';
 import { Header } from '../../components/screen/Header';
 import { Screen } from '../../components/screen/Screen';
 import { Column, Row } from '../../components/Stack';
-import { Text } from '../../components/Text';
 import { spacing } from '../../components/theme/tokens';
 import { RESPONSE_VALUES } from '../../utils/assessment';
+import type { Block } from '../../utils/content';
+import { ItemPosition } from './ItemPosition';
 import { ItemPrompt } from './ItemPrompt';
 import { ResponseOption } from './ResponseOption';
-import { useQuestionnaire, type QuestionnaireOptions } from './useQuestionnaire';
+import type { QuestionnaireState } from './useQuestionnaire';
 
 /** Below this height, the regular sizes would push the last option out of view. */
 const COMPACT_SCREEN_HEIGHT = 700;
 
-export function Questionnaire(props: QuestionnaireOptions): ReactElement {
+/** Memoized, so that a finished write, which changes nothing on screen, renders nothing. */
+export const QuestionnaireView = memo(function QuestionnaireView({
+  block,
+  item,
+  itemIndex,
+  selectedValue,
+  selectValue,
+  goToPrevious,
+  goToNext,
+}: QuestionnaireState & { block: Block }): ReactElement {
   const { t } = useTranslation();
-  const { item, itemIndex, selectedValue, selectValue, goToPrevious, goToNext } =
-    useQuestionnaire(props);
   const compact = useSafeAreaFrame().height < COMPACT_SCREEN_HEIGHT;
-  const itemCount = props.block.items.length;
+  const itemCount = block.items.length;
   const position = t('questionnaire.position', { itemNumber: itemIndex + 1, itemCount });
 
   return (
     <Screen
       scrollResetKey={item.id}
-      header={<Header title={props.block.title} dismissAction="close" />}
+      header={<Header title={block.title} dismissAction="close" />}
       footer={
         <Row gap="md">
           <Button
@@ -48,12 +55,7 @@ export function Questionnaire(props: QuestionnaireOptions): ReactElement {
         </Row>
       }
     >
-      <Column gap="sm">
-        <ProgressBar fraction={(itemIndex + 1) / itemCount} />
-        <Text variant="label" color="textMuted">
-          {position}
-        </Text>
-      </Column>
+      <ItemPosition fraction={(itemIndex + 1) / itemCount} label={position} />
       <ItemPrompt key={item.id} text={item.text} position={position} compact={compact} />
       <Column gap={compact ? 'xs' : 'sm'} role="radiogroup" aria-label={item.text}>
         {RESPONSE_VALUES.map(value => (
@@ -68,7 +70,7 @@ export function Questionnaire(props: QuestionnaireOptions): ReactElement {
       </Column>
     </Screen>
   );
-}
+});
 
 const styles = StyleSheet.create({
   back: { flexGrow: 1, paddingHorizontal: spacing.md },
