@@ -32,6 +32,7 @@ function bundlePlatform(platform: Platform): void {
     `--platform=${platform}`,
     '--entry-file=index.js',
     '--dev=false',
+    '--reset-cache',
     '--minify=false',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
