@@ -1,16 +1,13 @@
 from datetime import timedelta
 
 import pytest
-from django.contrib.auth.models import Permission
 from django.core.cache import cache
-from django.test import Client
 from django.utils import timezone
 
-from accounts.models import User
-from organizations.models import Membership, Organization, Role
-from organizations.services import start_survey
+from organizations.models import Organization, Role
 from reports.services import create_reports
-from testing.reports import create_closed_survey, create_submissions
+from testing.accounts import create_signed_in_client
+from testing.reports import create_closed_survey, create_open_survey, create_submissions
 
 
 @pytest.fixture(autouse=True)
@@ -30,9 +27,7 @@ def team(organization):
 
 @pytest.fixture
 def survey(team):
-    """An open survey that closes in 14 days."""
-    closes_on = timezone.localdate() + timedelta(days=14)
-    return start_survey(organization=team.organization, closes_on=closes_on)
+    return create_open_survey(team.organization)
 
 
 @pytest.fixture
@@ -56,37 +51,20 @@ def closed_survey(team):
 def create_team_report(team):
     """A function that finalizes a new survey with the team's submissions, and returns it."""
 
-    def create(*, count=5, days_ago=1, **means):
+    def create_report(*, count=5, days_ago=1, **means):
         survey = create_closed_survey(team.organization, days_ago=days_ago)
         create_submissions(survey.team_codes.get(team=team), count, **means)
         create_reports(survey=survey)
         return survey
 
-    return create
+    return create_report
 
 
 @pytest.fixture
-def create_client(db):
-    """A function that returns the client of a new signed-in user with the given membership."""
-
-    def create(*, permission=None, **membership):
-        user = User.objects.create_user(f"user{User.objects.count()}@example.org")
-        if membership:
-            Membership.objects.create(user=user, **membership)
-        if permission:
-            user.user_permissions.add(Permission.objects.get(codename=permission))
-        client = Client()
-        client.force_login(user)
-        return client
-
-    return create
+def coordinator_client(organization):
+    return create_signed_in_client(organization=organization, role=Role.COORDINATOR)
 
 
 @pytest.fixture
-def coordinator_client(create_client, organization):
-    return create_client(organization=organization, role=Role.COORDINATOR)
-
-
-@pytest.fixture
-def researcher_client(create_client):
-    return create_client(permission="use_snapshots")
+def researcher_client(db):
+    return create_signed_in_client(permission="use_snapshots")

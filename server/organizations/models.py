@@ -16,8 +16,12 @@ from organizations.codes import (
 
 # In a shorter survey, a shift roster would reveal who could have taken part.
 MIN_SURVEY_DURATION = timedelta(days=7)
-# A survey cannot be shortened, so a mistyped year would withhold its reports for good.
+# A survey cannot be shortened, so a mistyped year would withhold its reports indefinitely.
 MAX_SURVEY_DURATION = timedelta(days=365)
+
+
+def is_survey_open(*, is_finalized: bool, closes_on: date) -> bool:
+    return not is_finalized and timezone.localdate() <= closes_on
 
 
 class Organization(models.Model):
@@ -81,7 +85,7 @@ class Survey(models.Model):
 
     @property
     def is_open(self) -> bool:
-        return not self.is_finalized and timezone.localdate() <= self.closes_on
+        return is_survey_open(is_finalized=self.is_finalized, closes_on=self.closes_on)
 
     def clean(self) -> None:
         # A form also calls clean() when one of these fields has failed its own validation.

@@ -1,9 +1,9 @@
 from organizations.codes import normalize_code
-from organizations.models import TeamCode
+from organizations.models import Survey, is_survey_open
 
 
-def find_open_team_code(*, organization_code: str, team_code: str) -> TeamCode | None:
-    """Return the TeamCode that two typed codes identify, if its survey is open.
+def find_open_team_code_id(*, organization_code: str, team_code: str) -> int | None:
+    """Return the ID of the TeamCode that two typed codes identify, if its survey is open.
 
     Must run in a transaction. It locks the survey row, so the survey cannot be finalized
     before that transaction ends.
@@ -12,10 +12,16 @@ def find_open_team_code(*, organization_code: str, team_code: str) -> TeamCode |
     normalized_team_code = normalize_code(team_code)
     if normalized_organization_code is None or normalized_team_code is None:
         return None
-    match = (
-        TeamCode.objects.select_related("survey")
-        .select_for_update(of=["survey"])
-        .filter(code=normalized_team_code, survey__organization__code=normalized_organization_code)
-        .first()
+    # Reading three columns costs less than building two model instances under the write lock.
+    rows = (
+        Survey.objects.select_for_update(of=["self"])
+        .filter(
+            organization__code=normalized_organization_code, team_codes__code=normalized_team_code
+        )
+        .order_by()
+        .values_list("is_finalized", "closes_on", "team_codes")
     )
-    return match if match is not None and match.survey.is_open else None
+    for is_finalized, closes_on, team_code_id in rows:
+        if is_survey_open(is_finalized=is_finalized, closes_on=closes_on):
+            return team_code_id
+    return None

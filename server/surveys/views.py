@@ -1,9 +1,10 @@
+from collections.abc import Iterable
 from datetime import timedelta
 
 from django.contrib import messages
 from django.core.exceptions import ValidationError
 from django.http import Http404, HttpRequest, HttpResponse
-from django.shortcuts import get_object_or_404, redirect, render
+from django.shortcuts import get_list_or_404, get_object_or_404, redirect, render
 from django.utils import timezone
 from django.utils.formats import date_format
 from django.utils.translation import gettext as _
@@ -12,7 +13,7 @@ from django.views.decorators.http import require_POST
 from accounts.decorators import require_sign_in
 from organizations import services as survey_services
 from organizations.access import get_coordinated_organization_or_404
-from organizations.models import MAX_SURVEY_DURATION, MIN_SURVEY_DURATION, Survey
+from organizations.models import MAX_SURVEY_DURATION, MIN_SURVEY_DURATION, Survey, TeamCode
 from reports import services as report_services
 from surveys import selectors
 from surveys.forms import ClosingDateForm
@@ -25,12 +26,15 @@ SUGGESTED_EXTENSION = timedelta(days=7)
 def list_surveys(request: HttpRequest) -> HttpResponse:
     organization = get_coordinated_organization_or_404(request)
     participations = selectors.get_participations(organization=organization)
-    current = next((entry for entry in participations if entry.survey.is_open), None)
+    open_participation = next((entry for entry in participations if entry.survey.is_open), None)
+    team_codes = (
+        selectors.get_team_codes(survey=open_participation.survey) if open_participation else []
+    )
     context = {
         "organization": organization,
-        "current": current,
-        "team_codes": selectors.get_team_codes(survey=current.survey) if current else [],
-        "awaiting_reports": [entry for entry in participations if entry is not current],
+        "open_participation": open_participation,
+        "team_codes": team_codes,
+        "awaiting_reports": [entry for entry in participations if entry is not open_participation],
         "history": selectors.get_survey_history(organization=organization),
     }
     return render(request, "surveys/list.html", context)
@@ -88,13 +92,11 @@ def show_invitations(
     survey = _get_survey_or_404(request, survey_id)
     if not survey.is_open:
         raise Http404
-    team_codes = selectors.get_team_codes(survey=survey)
-    context = {
-        "survey": survey,
-        "team_codes": (
-            team_codes if team_id is None else [get_object_or_404(team_codes, team_id=team_id)]
-        ),
-    }
+    team_codes: Iterable[TeamCode] = selectors.get_team_codes(survey=survey)
+    if team_id is not None:
+        team = get_object_or_404(survey.organization.teams, pk=team_id)
+        team_codes = get_list_or_404(survey.team_codes, team=team)
+    context = {"survey": survey, "team_codes": team_codes}
     return render(request, "surveys/invitations.html", context)
 
 

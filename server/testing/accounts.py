@@ -1,14 +1,30 @@
-"""Signs in and sets passwords through the pages."""
+"""Creates users, signs in and sets passwords."""
 
 import re
 from typing import Any
 
 from django.contrib.auth import SESSION_KEY
+from django.contrib.auth.models import Permission
 from django.core.mail import EmailMessage
 from django.test import Client
 
+from accounts.models import User
+from organizations.models import Membership
+
 EMAIL = "reader@example.org"
 PASSWORD = "harbour lantern kite"  # noqa: S105
+
+
+def create_signed_in_client(*, permission: str | None = None, **membership: Any) -> Client:
+    """Return the client of a new user with the given permission codename and membership."""
+    user = User.objects.create_user(f"user{User.objects.count()}@example.org")
+    if membership:
+        Membership.objects.create(user=user, **membership)
+    if permission:
+        user.user_permissions.add(Permission.objects.get(codename=permission))
+    client = Client()
+    client.force_login(user)
+    return client
 
 
 def sign_in(client: Client, email: str = EMAIL, password: str = PASSWORD, **extra: Any) -> Any:

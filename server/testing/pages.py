@@ -8,7 +8,10 @@ import re
 from typing import Any
 
 from django.conf import settings
+from django.db import connection
 from django.http import HttpResponse
+from django.test import Client
+from django.test.utils import CaptureQueriesContext
 from django.utils.html import strip_tags
 
 GERMAN_HEADERS = {"Accept-Language": "de"}
@@ -26,6 +29,14 @@ def get_stable_content(response: HttpResponse) -> str:
 def parse_csv(response: HttpResponse, delimiter: str = ",") -> list[dict[str, str]]:
     file = io.StringIO(response.content.decode("utf-8-sig"))
     return list(csv.DictReader(file, delimiter=delimiter))
+
+
+def count_queries(client: Client, url: str) -> int:
+    with CaptureQueriesContext(connection) as queries:
+        status = client.get(url).status_code
+    if status != 200:
+        raise AssertionError(f"Expected status 200 for {url}, received {status}.")
+    return len(queries)
 
 
 def read_app_asset(path: str) -> Any:

@@ -1,9 +1,12 @@
+import re
+
 import pytest
 from pytest_django.asserts import assertContains
 
 from organizations.models import Organization, Role
 from reports.services import create_reports
 from research.services import create_snapshot
+from testing.accounts import create_signed_in_client
 from testing.reports import create_closed_survey, create_research_submissions, create_submissions
 
 SURVEY_PAGES = {"surveys", "start", "extend", "invitations", "invitation", "create_reports"}
@@ -48,31 +51,32 @@ def urls(organization, team, survey):
 
 
 @pytest.fixture
-def reader_client(create_client, organization):
-    return create_client(organization=organization, role=Role.READER)
+def reader_client(organization):
+    return create_signed_in_client(organization=organization, role=Role.READER)
 
 
 @pytest.fixture
-def team_reader_client(create_client, organization, team):
-    return create_client(organization=organization, role=Role.READER, team=team)
+def team_reader_client(organization, team):
+    return create_signed_in_client(organization=organization, role=Role.READER, team=team)
 
 
 @pytest.fixture
-def other_coordinator_client(create_client):
+def other_coordinator_client(db):
     other_organization = Organization.objects.create(name="Other")
-    return create_client(organization=other_organization, role=Role.COORDINATOR)
+    return create_signed_in_client(organization=other_organization, role=Role.COORDINATOR)
 
 
 @pytest.fixture
-def no_role_client(create_client):
-    return create_client()
+def no_role_client(db):
+    return create_signed_in_client()
+
+
+def request_page(client, name, url):
+    return (client.post if name in POST_PAGES else client.get)(url, follow=True)
 
 
 def request_pages(client, urls):
-    return {
-        name: (client.post if name in POST_PAGES else client.get)(url, follow=True)
-        for name, url in urls.items()
-    }
+    return {name: request_page(client, name, url) for name, url in urls.items()}
 
 
 @pytest.mark.parametrize(
@@ -82,7 +86,7 @@ def request_pages(client, urls):
         ("reader_client", REPORT_PAGES),
         ("team_reader_client", OWN_TEAM_PAGES),
         ("researcher_client", RESEARCH_PAGES),
-        # These three addresses show the user's own organization.
+        # These three URLs show the user's own organization.
         ("other_coordinator_client", {"surveys", "start", "overview_latest"}),
         ("no_role_client", set()),
     ],
@@ -94,7 +98,20 @@ def test_role_opens_its_pages_and_gets_404_elsewhere(request, urls, client_name,
     assert statuses == {name: 200 if name in expected_pages else 404 for name in urls}
 
 
-def test_every_page_sends_a_visitor_to_sign_in(client, urls):
+def test_id_that_exceeds_64_bits_gets_404(organization, urls):
+    client = create_signed_in_client(
+        organization=organization, role=Role.COORDINATOR, permission="use_snapshots"
+    )
+    invalid_urls = [
+        (name, f"{url[: match.start()]}{2**64}{url[match.end() :]}")
+        for name, url in urls.items()
+        for match in re.finditer(r"\d+", url)
+    ]
+
+    assert {request_page(client, *entry).status_code for entry in invalid_urls} == {404}
+
+
+def test_every_page_redirects_an_anonymous_user_to_sign_in(client, urls):
     responses = request_pages(client, urls)
 
     assert {response.request["PATH_INFO"] for response in responses.values()} == {"/sign-in/"}

@@ -8,6 +8,7 @@ from organizations.models import Role, Survey
 from reports.models import Report
 from reports.services import create_reports
 from submissions.models import Submission
+from testing.accounts import create_signed_in_client
 from testing.concurrency import call_concurrently
 from testing.intake import create_company_payload, post_submission
 from testing.reports import create_closed_survey, create_research_submissions, create_submissions
@@ -118,9 +119,11 @@ def test_failure_part_way_changes_nothing(closed_survey, failing_statement):
 
 
 @pytest.mark.django_db(transaction=True)
-def test_simultaneous_requests_create_each_report_once(organization, closed_survey, create_client):
+def test_simultaneous_requests_create_each_report_once(organization, closed_survey):
     create_submissions(closed_survey.team_codes.get(), 5)
-    clients = [create_client(organization=organization, role=Role.COORDINATOR) for _ in range(4)]
+    clients = [
+        create_signed_in_client(organization=organization, role=Role.COORDINATOR) for _ in range(4)
+    ]
 
     responses = call_concurrently(
         lambda: clients.pop().post(f"/surveys/{closed_survey.pk}/reports/"), thread_count=4

@@ -7,13 +7,13 @@ from testing.pages import GERMAN_HEADERS, parse_csv
 
 @pytest.fixture
 def download_team(coordinator_client, team, create_team_report):
-    def download(*, team_name="Support", headers=None, **report_arguments):
+    def download_csv(*, team_name="Support", headers=None, **report_arguments):
         team.name = team_name
         team.save()
         survey = create_team_report(**report_arguments)
         return coordinator_client.get(f"/reports/teams/{team.pk}/{survey.pk}/csv/", headers=headers)
 
-    return download
+    return download_csv
 
 
 def test_row_describes_one_scale_of_one_team(time_machine, download_team):

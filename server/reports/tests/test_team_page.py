@@ -8,11 +8,11 @@ from testing.reports import create_submissions
 
 @pytest.fixture
 def get_page(coordinator_client, team):
-    def get(survey=None, headers=None):
+    def get_team_page(survey=None, headers=None):
         survey_path = f"{survey.pk}/" if survey else ""
         return coordinator_client.get(f"/reports/teams/{team.pk}/{survey_path}", headers=headers)
 
-    return get
+    return get_team_page
 
 
 def test_page_names_the_main_focus(create_team_report, get_page):

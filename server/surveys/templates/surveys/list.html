@@ -12,9 +12,9 @@
   {% for participation in awaiting_reports %}
     {% include "surveys/partials/awaiting_reports.html" %}
   {% endfor %}
-  {% if current %}
-    {% include "surveys/partials/open_survey.html" with participation=current %}
-    {% include "surveys/partials/team_codes.html" with survey=current.survey %}
+  {% if open_participation %}
+    {% include "surveys/partials/open_survey.html" with participation=open_participation %}
+    {% include "surveys/partials/team_codes.html" with survey=open_participation.survey %}
   {% else %}
     {% include "surveys/partials/no_open_survey.html" %}
   {% endif %}
