@@ -3,6 +3,7 @@ from typing import Any
 
 from django import forms
 from django.conf import settings
+from django.contrib.admin.forms import AdminAuthenticationForm
 from django.contrib.auth import forms as auth_forms
 from django.utils.translation import gettext_lazy as _
 
@@ -24,6 +25,10 @@ class SignInForm(auth_forms.AuthenticationForm):
         return str(User.normalize_username(self.cleaned_data["username"]))
 
 
+class AdminSignInForm(SignInForm, AdminAuthenticationForm):
+    """Adds the normalization of SignInForm to the admin's check for an operator."""
+
+
 class PasswordLinkForm(auth_forms.PasswordResetForm):
     email = forms.EmailField(
         label=_("Email address"), widget=forms.EmailInput({"autocomplete": "email"})
@@ -43,6 +48,10 @@ class NewPasswordForm(auth_forms.SetPasswordForm):  # type: ignore[type-arg]
         )
         self.fields["new_password2"].label = _("Repeat the password")
         self.fields["new_password2"].help_text = ""
+
+    def validate_password_for_user(self, user: User, password_field_name: str = "") -> None:
+        # Django would show these errors at the confirmation field.
+        super().validate_password_for_user(user, "new_password1")
 
 
 class InvitationForm(forms.ModelForm[User]):

@@ -2,6 +2,7 @@
 
 import io
 import re
+from collections.abc import Iterator
 from http import HTTPStatus
 
 from django.http import HttpRequest, HttpResponse, HttpResponseBase, StreamingHttpResponse
@@ -11,18 +12,6 @@ from clips.selectors import Clip
 
 BLOCK_BYTES = 64 * 1024
 OPEN_RANGE_PATTERN = re.compile(r"bytes=[0-9]+-")
-
-
-class ClipReader(RangedFileReader):  # type: ignore[misc]  # The library has no type hints.
-    """Iterates over one range of a clip. Django calls close() after sending the response."""
-
-    def __init__(self, clip: Clip, byte_range: range) -> None:
-        # The base class reads its whole file to measure it, so it receives an empty one.
-        super().__init__(io.BytesIO(), byte_range.start, byte_range.stop, BLOCK_BYTES)
-        self.f = clip.open()
-
-    def close(self) -> None:
-        self.f.close()
 
 
 def create_clip_response(request: HttpRequest, clip: Clip) -> HttpResponseBase:
@@ -65,7 +54,15 @@ def _get_requested_range(request: HttpRequest, clip: Clip) -> range | None:
 
 def _create_body_response(request: HttpRequest, clip: Clip, byte_range: range) -> HttpResponseBase:
     return StreamingHttpResponse(
-        [] if request.method == "HEAD" else ClipReader(clip, byte_range),
+        [] if request.method == "HEAD" else _read_blocks(clip, byte_range),
         content_type=clip.content_type,
         headers={"Content-Length": len(byte_range)},
     )
+
+
+def _read_blocks(clip: Clip, byte_range: range) -> Iterator[bytes]:
+    # The constructor reads its whole file to measure it, so it receives an empty one.
+    reader = RangedFileReader(io.BytesIO(), byte_range.start, byte_range.stop, BLOCK_BYTES)
+    with clip.open() as file:
+        reader.f = file
+        yield from reader

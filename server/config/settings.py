@@ -206,10 +206,9 @@ LOGGING = {
     "handlers": {"stderr": {"class": "logging.StreamHandler", "formatter": "default"}},
     "root": {"handlers": ["stderr"], "level": "WARNING"},
     "loggers": {
-        # Removes Django's own handlers, one of which mails request details to ADMINS.
-        "django": {"handlers": []},
-        # A warning for each 4xx response would record when someone tried to submit.
-        "django.request": {"level": "ERROR"},
+        # One of Django's own handlers mails request details to ADMINS. Its warnings would record
+        # the time and path of each 4xx response, and a path can hold a password reset token.
+        "django": {"handlers": [], "level": "ERROR"},
         # Its warnings describe the client of each failed sign-in.
         "axes": {"level": "ERROR"},
     },

@@ -13,7 +13,7 @@ pytestmark = pytest.mark.django_db(transaction=True)
 
 @pytest.fixture
 def add_user(admin_client, organization):
-    def add(*, email=EMAIL, language="en-gb", role=Role.READER, team=None):
+    def post_user_form(*, email=EMAIL, language="en-gb", role=Role.READER, team=None):
         form_data = {
             "email": email,
             "language": language,
@@ -25,7 +25,7 @@ def add_user(admin_client, organization):
         }
         return admin_client.post("/admin/accounts/user/add/", form_data, follow=True)
 
-    return add
+    return post_user_form
 
 
 def test_invited_user_sets_a_password_and_reads_reports(add_user, client, mailoutbox):

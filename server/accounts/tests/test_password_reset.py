@@ -26,6 +26,12 @@ def test_weak_password_is_refused(client, reset_email):
     assertContains(set_password(client, reset_email, "password"), "too common")
 
 
+def test_weak_password_error_is_at_the_first_field(client, reset_email):
+    form = set_password(client, reset_email, "password").context["form"]
+
+    assert list(form.errors) == ["new_password1"]
+
+
 def test_link_works_once(client, reset_email):
     set_password(client, reset_email)
 

@@ -5,7 +5,7 @@ from axes.models import AccessAttempt, AccessLog
 from django.utils import timezone
 from pytest_django.asserts import assertContains
 
-from testing.accounts import EMAIL, is_signed_in, set_password, sign_in
+from testing.accounts import EMAIL, PASSWORD, is_signed_in, set_password, sign_in
 
 pytestmark = pytest.mark.usefixtures("user")
 
@@ -19,6 +19,16 @@ def test_address_ignores_case_and_surrounding_spaces(client):
     sign_in(client, " Reader@Example.ORG ")
 
     assert is_signed_in(client)
+
+
+@pytest.mark.parametrize("is_staff", [True, False])
+def test_admin_sign_in_ignores_case_and_admits_operators_only(client, user, is_staff):
+    user.is_staff = is_staff
+    user.save()
+
+    client.post("/admin/login/", {"username": EMAIL.upper(), "password": PASSWORD})
+
+    assert is_signed_in(client) == is_staff
 
 
 def test_incorrect_password_shows_an_error(client):

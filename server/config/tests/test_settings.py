@@ -12,14 +12,14 @@ REQUIRED_VARIABLES = {"LEEWAY_SECRET_KEY": "secret", "LEEWAY_ALLOWED_HOSTS": "te
 def load_settings(settings, monkeypatch):
     """A function that evaluates the production settings with the given variables only."""
 
-    def load(variables):
+    def evaluate_settings(variables):
         for name in [name for name in os.environ if name.startswith("LEEWAY_")]:
             monkeypatch.delenv(name)
         for name, value in variables.items():
             monkeypatch.setenv(name, value)
         return runpy.run_path(settings.BASE_DIR / "config" / "settings.py")
 
-    return load
+    return evaluate_settings
 
 
 def test_secret_key_has_no_default(load_settings):

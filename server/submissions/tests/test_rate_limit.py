@@ -6,7 +6,7 @@ from testing.intake import create_research_payload, post_submission
 pytestmark = pytest.mark.django_db
 
 
-def post_from(forwarded_for):
+def post_from_address(forwarded_for):
     return post_submission(create_research_payload(), {"X-Forwarded-For": forwarded_for})
 
 
@@ -21,16 +21,16 @@ class TestAtTheLimit:
     @pytest.fixture(autouse=True)
     def _reach_limit(self, monkeypatch):
         monkeypatch.setitem(AnonRateThrottle.THROTTLE_RATES, "anon", "1/minute")
-        assert post_from("192.0.2.1").status_code == 201
+        assert post_from_address("192.0.2.1").status_code == 201
 
     def test_next_request_is_throttled(self):
-        response = post_from("192.0.2.1")
+        response = post_from_address("192.0.2.1")
 
         assert (response.status_code, response.json()) == (429, {"error": "throttled"})
         assert 0 < int(response["Retry-After"]) <= 60
 
     def test_another_address_is_not_throttled(self):
-        assert post_from("192.0.2.2").status_code == 201
+        assert post_from_address("192.0.2.2").status_code == 201
 
     def test_only_the_address_that_the_proxy_appended_counts(self):
-        assert post_from("192.0.2.2, 192.0.2.1").status_code == 429
+        assert post_from_address("192.0.2.2, 192.0.2.1").status_code == 429

@@ -8,5 +8,5 @@
   <p class="muted">{% translate "The server could not read it. Go back and try again." %}</p>
 {% endblock %}
 
-{# Django renders this page without the request, which the language form needs. #}
+{# After an invalid Host header, the language form would fail in the same way. #}
 {% block footer %}{% endblock %}

@@ -9,5 +9,5 @@
   <p class="muted">{% translate "Nothing was changed. Allow cookies for this site, reload the page and try again." %}</p>
 {% endblock %}
 
-{# Django renders this page without the request, which the language form needs. #}
+{# Without cookies, the language form would fail in the same way. #}
 {% block footer %}{% endblock %}

@@ -22,6 +22,12 @@ def test_form_without_a_csrf_token_shows_the_expired_page():
     assertContains(response, "This form has expired", status_code=403)
 
 
+def test_refused_form_is_not_logged(caplog):
+    Client(enforce_csrf_checks=True).post("/sign-in/")
+
+    assert caplog.records == []
+
+
 def test_unknown_host_shows_the_400_page(client):
     response = client.get("/sign-in/", headers={"Host": "unknown.invalid"})
 
