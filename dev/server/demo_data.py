@@ -16,10 +16,11 @@ from django.db import transaction
 from django.utils import timezone
 
 from accounts.models import User
-from organizations.models import Membership, Organization, Role, Survey, Team, TeamCode
+from organizations.models import Membership, Organization, Role, Survey, Team
 from organizations.services import start_survey
 from reports.services import create_reports
 from research.services import create_snapshot
+from testing.reports import create_closed_survey
 
 DEMO = json.loads(Path(__file__).with_name("demo.json").read_bytes())
 SURVEY_DURATION = timedelta(days=21)
@@ -28,7 +29,7 @@ SURVEY_DURATION = timedelta(days=21)
 @transaction.atomic
 def main() -> None:
     if Organization.objects.filter(code=DEMO["organizationCode"]).exists():
-        keep_demo_survey_open()
+        extend_demo_survey()
     else:
         organization = seed_organization()
         seed_surveys(organization)
@@ -37,7 +38,7 @@ def main() -> None:
     print_summary()
 
 
-def keep_demo_survey_open() -> None:
+def extend_demo_survey() -> None:
     closes_on = timezone.localdate() + SURVEY_DURATION
     Survey.objects.filter(team_codes__code=DEMO["teamCode"], closes_on__lt=closes_on).update(
         closes_on=closes_on
@@ -69,17 +70,6 @@ def seed_surveys(organization: Organization) -> None:
     open_survey = start_survey(organization=organization, closes_on=closes_on)
     open_survey.team_codes.filter(team__name=DEMO["teamName"]).update(code=DEMO["teamCode"])
     create_company_submissions(open_survey)
-
-
-def create_closed_survey(organization: Organization, *, days_ago: int) -> Survey:
-    closes_on = timezone.localdate() - timedelta(days=days_ago)
-    survey = organization.surveys.create(
-        started_on=closes_on - SURVEY_DURATION, closes_on=closes_on
-    )
-    TeamCode.objects.bulk_create(
-        TeamCode(survey=survey, team=team) for team in organization.teams.all()
-    )
-    return survey
 
 
 def seed_research() -> None:
@@ -120,5 +110,6 @@ def print_summary() -> None:
     print(f"Admin:             {server_url}/admin/ (operator)")
     print(f"Organisation code: {DEMO['organizationCode']}")
     print(f"Team code:         {DEMO['teamCode']}")
-    for role, login in DEMO["logins"].items():
-        print(f"Login as {role}: {login['email']} / {login['password']}")
+    print(f"Emails:            {os.environ['LEEWAY_DEV_DATA_DIRECTORY']}/mail/")
+    for login_name, login in DEMO["logins"].items():
+        print(f"Login as {login_name}: {login['email']} / {login['password']}")

@@ -57,7 +57,7 @@ TEAM_MEANS: dict[str, dict[str, float]] = {
 FIRST_SURVEY_OFFSETS = {"time_pressure": -0.9, "role_clarity": -0.8, "interpersonal_conflict": 0.9}
 SECOND_SURVEY_OFFSETS = {"recognition": -0.8, "interruptions": -0.7, "incivility": 0.7}
 
-generator = random.Random(7)  # noqa: S311
+random_generator = random.Random(7)  # noqa: S311
 
 
 def create_company_submissions(survey: Survey, offsets: Mapping[str, float] | None = None) -> None:
@@ -81,7 +81,9 @@ def create_research_submissions(*, completed_on: date, count: int) -> None:
         Submission(
             target=Target.RESEARCH,
             month=f"{completed_on:%Y-%m}",
-            scale_means=generate_means(SCALES, generator.choice(list(TEAM_MEANS.values())), {}),
+            scale_means=generate_means(
+                SCALES, random_generator.choice(list(TEAM_MEANS.values())), {}
+            ),
         )
         for _ in range(count)
     )
@@ -94,5 +96,5 @@ def generate_means(
     for scale in scales:
         center = team_means.get(scale.id, TYPICAL_MEANS[scale.kind]) + offsets.get(scale.id, 0)
         # The mean of four items is a multiple of 0.25.
-        means[scale.id] = min(max(round(generator.gauss(center, 0.45) * 4) / 4, 1), 5)
+        means[scale.id] = min(max(round(random_generator.gauss(center, 0.45) * 4) / 4, 1), 5)
     return means

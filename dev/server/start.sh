@@ -6,10 +6,10 @@ source "$(dirname "$0")/environment.sh"
 export PYTHONPATH=$repository_root/dev/server
 
 # Without a buffering proxy, a slow download would block a synchronous worker; hence the threads.
-exec bash "$repository_root/dev/server/run.sh" bash -euc '
+exec bash "$repository_root/dev/server/run.sh" sh -euc '
   python manage.py migrate --verbosity 0
   python manage.py collectstatic --no-input --verbosity 0
   python manage.py shell --no-imports --command "import demo_data; demo_data.main()"
   exec gunicorn --bind "127.0.0.1:$LEEWAY_DEV_PORT" --workers 1 --threads 8 \
-    --graceful-timeout 1 --reload --log-level warning
+    --graceful-timeout 1 --reload
 '

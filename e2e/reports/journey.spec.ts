@@ -2,11 +2,11 @@ import { expect, test } from '@playwright/test';
 
 import demo from '../../dev/server/demo.json';
 import { SERVER_URL } from '../support/environment';
-import { signIn } from './actions';
+import { openInvitationLink, signIn, submitNewPassword } from './actions';
 
 test.use({ baseURL: SERVER_URL });
 
-// This is the only test of these pages that changes data.
+// This is the only test of these pages that changes the demo data.
 test('a coordinator creates the reports of a closed survey and reads one', async ({ page }) => {
   await signIn(page, 'coordinator');
   const closedText = await page.getByRole('heading', { name: /^Survey closed/ }).innerText();
@@ -23,6 +23,15 @@ test('a coordinator creates the reports of a closed survey and reads one', async
   await page.getByRole('link', { name: 'Surveys' }).click();
   await expect(page.getByRole('heading', { name: 'Earlier surveys' })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Create reports' })).toBeHidden();
+});
+
+test('an invited user sets a password and is signed in', async ({ page }) => {
+  await openInvitationLink(page);
+
+  await submitNewPassword(page, 'compass meadow tide');
+
+  await expect(page.getByRole('status')).toHaveText('Your password is set.');
+  await expect(page.getByRole('button', { name: 'Sign out' })).toBeVisible();
 });
 
 test('a report makes no request to another origin', async ({ page }) => {

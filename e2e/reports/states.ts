@@ -1,9 +1,15 @@
-import { randomUUID } from 'node:crypto';
-
 import type { Page } from '@playwright/test';
 
 import demo from '../../dev/server/demo.json';
-import { navigateByClick, signIn, submitSignIn, type Role } from './actions';
+import {
+  createUniqueEmail,
+  navigateByClick,
+  openInvitationLink,
+  signIn,
+  submitNewPassword,
+  submitSignIn,
+  type Role,
+} from './actions';
 
 const SIGN_IN_FAILURE_LIMIT = 5;
 const SUPPRESSED_TEAM_NAME = 'Legal';
@@ -16,7 +22,7 @@ interface PageState {
 
 /** Uses an address of its own, so that a lockout affects no other test. */
 async function failSignIn(page: Page, attemptCount: number): Promise<void> {
-  const email = `${randomUUID().slice(0, 8)}@example.org`;
+  const email = createUniqueEmail();
   for (let attempt = 0; attempt < attemptCount; attempt++) {
     await submitSignIn(page, email, 'incorrect');
   }
@@ -25,7 +31,10 @@ async function failSignIn(page: Page, attemptCount: number): Promise<void> {
 const openTeam = (page: Page, teamName: string) =>
   navigateByClick(page, `a:text-is("${teamName}")`);
 
-/** Every page of the server. Opening one changes no data, so tests can share the server. */
+/**
+ * Every page that a user can reach, which excludes the 500 page. Opening one changes no demo data,
+ * so tests can share the server.
+ */
 export const PAGE_STATES: PageState[] = [
   { name: 'sign-in', open: page => page.goto('/sign-in/') },
   { name: 'sign-in-error', open: page => failSignIn(page, 1) },
@@ -33,6 +42,35 @@ export const PAGE_STATES: PageState[] = [
   { name: 'reset-password', open: page => page.goto('/password/') },
   { name: 'reset-link-sent', open: page => page.goto('/password/sent/') },
   { name: 'reset-link-expired', open: page => page.goto('/password/MQ/expired/') },
+  { name: 'set-password', open: openInvitationLink },
+  {
+    name: 'set-password-error',
+    open: async page => {
+      await openInvitationLink(page);
+      await submitNewPassword(page, '1234');
+    },
+  },
+  {
+    name: 'no-access',
+    open: async page => {
+      await openInvitationLink(page);
+      await submitNewPassword(page, 'compass meadow tide');
+    },
+  },
+  {
+    name: 'bad-request',
+    open: async page => {
+      await page.goto('/sign-in/');
+      // The server cannot parse a multipart form that has no boundary.
+      await page.setExtraHTTPHeaders({ 'Content-Type': 'multipart/form-data' });
+      await navigateByClick(page, 'footer button');
+    },
+  },
+  {
+    name: 'forbidden',
+    role: 'operator',
+    open: page => page.goto('/admin/organizations/survey/1/delete/'),
+  },
   { name: 'not-found', open: page => page.goto('/missing/') },
   {
     name: 'form-expired',
