@@ -20,7 +20,9 @@ async function expandViewport(page: Page): Promise<void> {
     Math.max(
       0,
       ...[...document.querySelectorAll('div')]
-        .filter(div => div.checkVisibility() && getComputedStyle(div).overflowY === 'auto')
+        .filter(
+          div => !div.closest('[aria-hidden="true"]') && getComputedStyle(div).overflowY === 'auto',
+        )
         .map(div => div.scrollHeight - div.clientHeight),
     ),
   );

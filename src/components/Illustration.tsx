@@ -37,6 +37,6 @@ const shapes = StyleSheet.create({
   thumbnail: { width: 56, height: 56, borderRadius: radius.control },
   circle: { width: 180, height: 180, borderRadius: radius.pill, alignSelf: 'center' },
   hero: { width: '100%', aspectRatio: 16 / 9, borderRadius: radius.hero },
-  wideHero: { width: '100%', aspectRatio: 2.3, borderRadius: radius.hero },
+  wideHero: { width: '100%', aspectRatio: 2.1, borderRadius: radius.hero },
   banner: { width: '100%', aspectRatio: 2.2 },
 });

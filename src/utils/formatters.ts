@@ -15,9 +15,9 @@ export function createFormatters(localeTag: string): Formatters {
     options: Intl.DateTimeFormatOptions,
   ): ((localTime: string) => string) => {
     const dateFormat = new Intl.DateTimeFormat(localeTag, { ...options, timeZone: 'UTC' });
-    // No-break spaces keep a date on one line.
-    return localTime => dateFormat.format(parseLocalTime(localTime)).replace(/ /g, '\u00a0');
+    return localTime => dateFormat.format(parseLocalTime(localTime));
   };
+  const formatDate = createDateFormatter({ day: 'numeric', month: 'short', year: 'numeric' });
   const integerFormat = new Intl.NumberFormat(localeTag);
   const meanFormat = new Intl.NumberFormat(localeTag, {
     minimumFractionDigits: 2,
@@ -25,7 +25,8 @@ export function createFormatters(localeTag: string): Formatters {
   });
 
   return {
-    formatDate: createDateFormatter({ day: 'numeric', month: 'short', year: 'numeric' }),
+    // No-break spaces keep a date on one line.
+    formatDate: localTime => formatDate(localTime).replace(/ /g, '\u00a0'),
     formatDayAndMonth: createDateFormatter({ day: 'numeric', month: 'short' }),
     formatMonthAndYear: createDateFormatter({ month: 'short', year: 'numeric' }),
     formatTime: createDateFormatter({ hour: 'numeric', minute: '2-digit' }),

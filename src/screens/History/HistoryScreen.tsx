@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 
+import { AdaptiveRow } from '../../components/AdaptiveRow';
 import { useShowResults } from '../../components/assessment/useShowResults';
 import { Card } from '../../components/Card';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
@@ -13,7 +14,6 @@ import { Trash2 } from '../../components/icons';
 import { HistoryRow, useFormatEntry } from '../../components/results/HistoryRow';
 import { Header } from '../../components/screen/Header';
 import { ScreenFrame, useContentStyle } from '../../components/screen/ScreenFrame';
-import { Fill } from '../../components/Stack';
 import { spacing } from '../../components/theme/tokens';
 import { deselectAssessment } from '../../redux/resultsSlice';
 import { useDeleteAssessment } from '../../services/queries/assessments';
@@ -45,15 +45,18 @@ export function HistoryScreen(): ReactElement {
           contentContainerStyle={contentStyle}
           renderItem={({ item: entry }) => (
             <Card flush style={styles.card}>
-              <Fill>
+              <AdaptiveRow
+                trailing={
+                  <IconButton
+                    glyph={Trash2}
+                    color="textMuted"
+                    label={t('history.deleteLabel', { date: formatEntry(entry) })}
+                    onPress={() => setEntryToDelete(entry)}
+                  />
+                }
+              >
                 <HistoryRow entry={entry} trailing={null} onPress={() => showResults(entry.id)} />
-              </Fill>
-              <IconButton
-                glyph={Trash2}
-                color="textMuted"
-                label={t('history.deleteLabel', { date: formatEntry(entry) })}
-                onPress={() => setEntryToDelete(entry)}
-              />
+              </AdaptiveRow>
             </Card>
           )}
           ListEmptyComponent={
@@ -82,10 +85,5 @@ export function HistoryScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: spacing.lg,
-    paddingRight: spacing.xs,
-  },
+  card: { paddingLeft: spacing.lg, paddingRight: spacing.xs },
 });

@@ -30,7 +30,7 @@ export function FeaturedArticle({ article }: { article: Article }): ReactElement
 }
 
 const styles = StyleSheet.create({
-  card: { width: 248 },
+  card: { width: 260 },
   illustration: { aspectRatio: 1.6 },
   labels: { gap: 2, paddingHorizontal: 14, paddingVertical: spacing.md },
 });

@@ -1,18 +1,22 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { Card } from '../../components/Card';
-import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useTheme } from '../../components/theme/ThemeProvider';
-import { radius } from '../../components/theme/tokens';
+import { radius, spacing } from '../../components/theme/tokens';
 import { filterByZone, getResultLabel, selectFocus } from '../../utils/relevance';
 import { ZONES, type ScaleScore } from '../../utils/scoring';
 
+/** On a narrower screen, the three German labels do not fit side by side. */
+const MIN_ROW_SCREEN_WIDTH = 360;
+
 export function SummaryCard({ scores }: { scores: ScaleScore[] }): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, hasLargeText } = useTheme();
+  const isStacked = useSafeAreaFrame().width < MIN_ROW_SCREEN_WIDTH || hasLargeText;
   const focus = selectFocus(scores);
   const zoneCounts = ZONES.map(zone => ({ zone, count: filterByZone(scores, zone).length }));
 
@@ -29,9 +33,9 @@ export function SummaryCard({ scores }: { scores: ScaleScore[] }): ReactElement 
             return <View key={zone} style={[styles.segment, { flex: count, backgroundColor }]} />;
           })}
       </View>
-      <Row wrap spread alignTop gap="xs">
+      <View style={!isStacked && styles.countRow}>
         {zoneCounts.map(({ zone, count }) => (
-          <View key={zone} accessible style={styles.count}>
+          <View key={zone} accessible style={isStacked && styles.stackedCount}>
             <Text variant="title" color={zone}>
               {count}
             </Text>
@@ -40,7 +44,7 @@ export function SummaryCard({ scores }: { scores: ScaleScore[] }): ReactElement 
             </Text>
           </View>
         ))}
-      </Row>
+      </View>
     </Card>
   );
 }
@@ -48,5 +52,11 @@ export function SummaryCard({ scores }: { scores: ScaleScore[] }): ReactElement 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', gap: 3 },
   segment: { height: 12, borderRadius: radius.pill },
-  count: { maxWidth: '100%' },
+  countRow: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  stackedCount: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
 });
