@@ -1,5 +1,15 @@
+from django.db.models import F
+
 from organizations.codes import normalize_code
 from organizations.models import Survey, is_survey_open
+
+# Built once, because resolving its joins takes longer than running it.
+_SURVEYS_BY_CODES = (
+    Survey.objects.select_for_update(of=["self"])
+    .alias(organization_code=F("organization__code"), team_code=F("team_codes__code"))
+    .order_by()
+    .values_list("is_finalized", "closes_on", "team_codes")
+)
 
 
 def find_open_team_code_id(*, organization_code: str, team_code: str) -> int | None:
@@ -12,14 +22,8 @@ def find_open_team_code_id(*, organization_code: str, team_code: str) -> int | N
     normalized_team_code = normalize_code(team_code)
     if normalized_organization_code is None or normalized_team_code is None:
         return None
-    # Reading three columns costs less than building two model instances under the write lock.
-    rows = (
-        Survey.objects.select_for_update(of=["self"])
-        .filter(
-            organization__code=normalized_organization_code, team_codes__code=normalized_team_code
-        )
-        .order_by()
-        .values_list("is_finalized", "closes_on", "team_codes")
+    rows = _SURVEYS_BY_CODES.filter(
+        organization_code=normalized_organization_code, team_code=normalized_team_code
     )
     for is_finalized, closes_on, team_code_id in rows:
         if is_survey_open(is_finalized=is_finalized, closes_on=closes_on):

@@ -46,6 +46,6 @@ def create_snapshot() -> Snapshot | None:
 
 
 def _delete_submissions(keys: list[int]) -> None:
-    """Delete by key, so that a submission that has just arrived waits for the next snapshot."""
+    """Delete by key, so that a submission that arrived after the read stays pending."""
     for start in range(0, len(keys), DELETE_BATCH_SIZE):
         Submission.objects.filter(pk__in=keys[start : start + DELETE_BATCH_SIZE]).delete()

@@ -6,6 +6,7 @@ from django.db import connection
 
 from submissions.models import Receipt, Submission
 from testing.intake import create_company_payload, create_research_payload, post_submission
+from testing.reports import create_open_survey, create_organization
 
 pytestmark = pytest.mark.django_db
 
@@ -39,6 +40,15 @@ def test_company_submission_is_stored_for_its_team_and_survey(team_code):
 
     assert response.status_code == 201
     assert Submission.objects.get().team_code == team_code
+
+
+def test_each_team_code_selects_its_own_team():
+    team_codes = create_open_survey(create_organization(team_count=3)).team_codes.all()
+
+    for team_code in team_codes:
+        post_submission(create_company_payload(team_code))
+
+    assert [team_code.submissions.count() for team_code in team_codes] == [1, 1, 1]
 
 
 def test_stored_means_keep_neither_key_order_nor_number_format():
