@@ -11,7 +11,7 @@ from testing.reports import create_closed_survey, create_open_survey, create_sub
 
 
 @pytest.fixture(autouse=True)
-def _reset_rate_limit():
+def _clear_cache():
     cache.clear()
 
 

@@ -10,7 +10,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from api.errors import ErrorSerializer
-from submissions.models import Receipt
+from submissions.models import Submission
 
 logger = logging.getLogger(__name__)
 
@@ -36,7 +36,7 @@ class HealthView(APIView):
     def get(self, request: Request) -> Response:
         try:
             # Unlike SELECT 1, reading a table also detects a database that was never migrated.
-            Receipt.objects.exists()
+            Submission.including_erased.exists()
         except DatabaseError as error:
             logger.exception("Health check query failed")
             raise DatabaseUnavailable from error

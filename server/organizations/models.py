@@ -73,8 +73,8 @@ class Survey(models.Model):
     closes_on = models.DateField(
         "closing date", help_text="The last day to take part. It can be extended, never shortened."
     )
-    # Set first in the transaction that consumes the survey's submissions. The intake locks the
-    # same row, so a submission either commits before that transaction or is refused after it.
+    # Set first in the transaction that consumes the survey's submissions. On the closing date
+    # the intake locks this row, so a submission commits before that transaction or is refused.
     is_finalized = models.BooleanField("finalised", default=False, editable=False)
 
     class Meta:

@@ -1,7 +1,11 @@
+from django.core.cache import cache
 from django.db.models import F
+from django.utils import timezone
 
 from organizations.codes import normalize_code
 from organizations.models import Survey, is_survey_open
+
+CODE_CACHE_TIMEOUT_SECONDS = 600
 
 # Built once, because resolving its joins takes longer than running it.
 _SURVEYS_BY_CODES = (
@@ -10,6 +14,16 @@ _SURVEYS_BY_CODES = (
     .order_by()
     .values_list("is_finalized", "closes_on", "team_codes")
 )
+
+
+def find_cached_team_code_id(*, organization_code: str, team_code: str) -> int | None:
+    """Return a recent result of find_open_team_code_id(). Using it needs no lock.
+
+    Only a survey that closes after today is cached. A survey is never shortened, so it stays
+    open for at least a day longer than its entry lasts.
+    """
+    team_code_id: int | None = cache.get(_build_cache_key(organization_code, team_code))
+    return team_code_id
 
 
 def find_open_team_code_id(*, organization_code: str, team_code: str) -> int | None:
@@ -27,5 +41,13 @@ def find_open_team_code_id(*, organization_code: str, team_code: str) -> int | N
     )
     for is_finalized, closes_on, team_code_id in rows:
         if is_survey_open(is_finalized=is_finalized, closes_on=closes_on):
+            if closes_on > timezone.localdate():
+                cache_key = _build_cache_key(organization_code, team_code)
+                cache.set(cache_key, team_code_id, CODE_CACHE_TIMEOUT_SECONDS)
             return team_code_id
     return None
+
+
+def _build_cache_key(organization_code: str, team_code: str) -> str:
+    # The slice keeps an oversized code, which matches no entry, within the cache's key limit.
+    return f"codes:{normalize_code(organization_code)}:{normalize_code(team_code)}"[:100]

@@ -11,7 +11,7 @@ from organizations.models import Survey
 from reports.anonymity import coarsen_mean, is_releasable
 from reports.models import Report
 from submissions.catalog import WORKING_CONDITION_SCALES
-from submissions.models import Submission
+from submissions.models import Submission, erase_submissions
 
 
 @transaction.atomic
@@ -29,7 +29,7 @@ def create_reports(*, survey: Survey) -> bool:
 
     submissions = Submission.objects.filter(team_code__in=survey.team_codes.all())
     Report.objects.bulk_create(_aggregate_by_team(submissions))
-    submissions.delete()
+    erase_submissions(submissions)
     return True
 
 

@@ -7,9 +7,9 @@ from research.models import Snapshot
 from research.moments import RunningMoments
 from research.selectors import get_pending_submissions
 from submissions.catalog import SCALES
-from submissions.models import Submission
+from submissions.models import Submission, erase_submissions
 
-DELETE_BATCH_SIZE = 900
+ERASE_BATCH_SIZE = 900
 
 
 @transaction.atomic
@@ -19,7 +19,7 @@ def create_snapshot() -> Snapshot | None:
     months: set[str] = set()
     moments = {scale.id: RunningMoments() for scale in SCALES}
     # Locking in key order serializes concurrent calls: the later one waits at the first shared
-    # row, and then skips the rows that the earlier one has deleted.
+    # row, and then skips the rows that the earlier one has erased.
     rows = get_pending_submissions().select_for_update().order_by("pk")
     for key, month, scale_means in rows.values_list("pk", "month", "scale_means").iterator():
         keys.append(key)
@@ -29,7 +29,7 @@ def create_snapshot() -> Snapshot | None:
     if not is_releasable(len(keys)):
         return None
 
-    _delete_submissions(keys)
+    _erase_by_key(keys)
     return Snapshot.objects.create(
         first_month=date.fromisoformat(f"{min(months)}-01"),
         last_month=date.fromisoformat(f"{max(months)}-01"),
@@ -45,7 +45,7 @@ def create_snapshot() -> Snapshot | None:
     )
 
 
-def _delete_submissions(keys: list[int]) -> None:
-    """Delete by key, so that a submission that arrived after the read stays pending."""
-    for start in range(0, len(keys), DELETE_BATCH_SIZE):
-        Submission.objects.filter(pk__in=keys[start : start + DELETE_BATCH_SIZE]).delete()
+def _erase_by_key(keys: list[int]) -> None:
+    """Erase by key, so that a submission that arrived after the read stays pending."""
+    for start in range(0, len(keys), ERASE_BATCH_SIZE):
+        erase_submissions(Submission.objects.filter(pk__in=keys[start : start + ERASE_BATCH_SIZE]))

@@ -25,17 +25,26 @@ class Target(models.TextChoices):
     COMPANY = "company"
 
 
+class UnerasedManager(models.Manager["Submission"]):
+    def get_queryset(self) -> models.QuerySet["Submission"]:
+        return super().get_queryset().exclude(target="")
+
+
 class Submission(models.Model):
     """One person's scale means, kept until a report or a research snapshot consumes them.
 
     No column may record when, in which order or from where a submission arrived.
     """
 
+    # The intake sets this to a hash of the submissionId.
     id = RowidField(primary_key=True, default=generate_submission_key)
     target = models.CharField(max_length=8, choices=Target)
     month = models.CharField(max_length=7)
     scale_means = models.JSONField()
     team_code = models.ForeignKey(TeamCode, models.PROTECT, null=True, related_name="submissions")
+
+    objects = UnerasedManager()
+    including_erased = models.Manager["Submission"]()
 
     class Meta:
         default_permissions = ()
@@ -43,7 +52,7 @@ class Submission(models.Model):
             models.CheckConstraint(
                 name="team_code_only_for_company",
                 condition=models.Q(target=Target.COMPANY, team_code__isnull=False)
-                | models.Q(target=Target.RESEARCH, team_code__isnull=True),
+                | models.Q(target__in=[Target.RESEARCH, ""], team_code__isnull=True),
             ),
         ]
 
@@ -51,16 +60,6 @@ class Submission(models.Model):
         return f"{self.target} submission"
 
 
-class Receipt(models.Model):
-    """Records that a submissionId was stored, so that a retry never counts twice.
-
-    A receipt outlives its submission, and no column links the two.
-    """
-
-    digest = RowidField(primary_key=True)
-
-    class Meta:
-        default_permissions = ()
-
-    def __str__(self) -> str:
-        return f"receipt {self.digest}"
+def erase_submissions(submissions: models.QuerySet[Submission]) -> None:
+    """Delete everything but the keys, which keep a late retry from counting twice."""
+    submissions.update(target="", month="", scale_means={}, team_code=None)

@@ -1,11 +1,10 @@
 import hashlib
 from collections.abc import Mapping
-from typing import Any
 
-from django.db import connection, transaction
+from django.db import transaction
 
-from organizations.selectors import find_open_team_code_id
-from submissions.models import Receipt, Submission, Target
+from organizations.selectors import find_cached_team_code_id, find_open_team_code_id
+from submissions.models import Submission, Target
 
 
 class UnknownCodeError(Exception):
@@ -23,44 +22,34 @@ def store_submission(
 ) -> None:
     """Store a submission, unless one with this submission_id was ever stored.
 
-    The receipt is checked before the codes, so a retry also succeeds after its survey has
-    closed. UnknownCodeError rolls the receipt back, so the ID stays usable.
+    A repeated submission_id succeeds whatever its codes, so also after its survey has closed.
     """
-    digest = calculate_receipt_digest(submission_id)
-    submission = Submission(target=target, month=month, scale_means=scale_means)
-    # SQLite has one write lock, so the work in this block limits the throughput of all workers.
+    key = calculate_submission_key(submission_id)
+    submission = Submission(id=key, target=target, month=month, scale_means=scale_means)
+    if target == Target.RESEARCH:
+        _insert_unless_stored(submission)
+        return
+
+    codes = {"organization_code": organization_code, "team_code": team_code}
+    submission.team_code_id = find_cached_team_code_id(**codes)
+    if submission.team_code_id is not None:
+        _insert_unless_stored(submission)
+        return
+
     with transaction.atomic():
-        if not _insert_receipt(digest):
-            return
-        if target == Target.COMPANY:
-            submission.team_code_id = find_open_team_code_id(
-                organization_code=organization_code, team_code=team_code
-            )
-            if submission.team_code_id is None:
-                raise UnknownCodeError
-        submission.save(force_insert=True)
+        submission.team_code_id = find_open_team_code_id(**codes)
+        if submission.team_code_id is not None:
+            _insert_unless_stored(submission)
+        elif not Submission.including_erased.filter(pk=key).exists():
+            raise UnknownCodeError
 
 
-def _insert_receipt(digest: int) -> bool:
-    """Return False if a receipt with this digest exists.
-
-    The insert ignores a conflict, because PostgreSQL logs each constraint violation with its
-    time. bulk_create() does not return its row count, so a wrapper reads it from the cursor.
-    """
-    row_counts: list[int] = []
-
-    def record_row_count(execute: Any, sql: str, params: Any, many: bool, context: Any) -> Any:
-        result = execute(sql, params, many, context)
-        row_counts.append(context["cursor"].rowcount)
-        return result
-
-    with connection.execute_wrapper(record_row_count):
-        Receipt.objects.bulk_create([Receipt(digest=digest)], ignore_conflicts=True)
-    [row_count] = row_counts
-    return row_count == 1
+def _insert_unless_stored(submission: Submission) -> None:
+    # With a caught IntegrityError instead, PostgreSQL would log each retry with its time.
+    Submission.objects.bulk_create([submission], ignore_conflicts=True)
 
 
-def calculate_receipt_digest(submission_id: str) -> int:
-    """Hash submission_id to 64 bits. Among a million receipts, it collides at odds of 5e-14."""
+def calculate_submission_key(submission_id: str) -> int:
+    """Hash submission_id to 64 bits. Among a million keys, it collides at odds of 5e-14."""
     digest = hashlib.blake2b(submission_id.encode(), digest_size=8).digest()
     return int.from_bytes(digest, signed=True)

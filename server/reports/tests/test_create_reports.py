@@ -100,7 +100,7 @@ def test_second_call_changes_no_report(create_team_report):
     assert list(Report.objects.values()) == expected_rows
 
 
-@pytest.mark.parametrize("failing_statement", ["INSERT", "DELETE"])
+@pytest.mark.parametrize("failing_statement", ["INSERT", 'UPDATE "submissions_submission"'])
 def test_failure_part_way_changes_nothing(closed_survey, failing_statement):
     create_submissions(closed_survey.team_codes.get(), 5)
 

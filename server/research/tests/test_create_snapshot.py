@@ -4,7 +4,7 @@ import pytest
 from django.db import DatabaseError, connection
 
 from research.models import Snapshot
-from research.services import DELETE_BATCH_SIZE, create_snapshot
+from research.services import ERASE_BATCH_SIZE, create_snapshot
 from submissions.models import Submission
 from testing.concurrency import call_concurrently
 from testing.reports import create_research_submissions, create_submissions
@@ -40,7 +40,7 @@ def test_snapshot_covers_the_first_to_the_last_month():
 
 
 def test_submission_is_in_one_snapshot_only():
-    create_research_submissions(DELETE_BATCH_SIZE + 1)
+    create_research_submissions(ERASE_BATCH_SIZE + 1)
     create_snapshot()
     create_research_submissions(5)
 
@@ -58,12 +58,12 @@ def test_company_submissions_are_neither_counted_nor_deleted(team_code):
 def test_submission_that_arrives_after_the_read_is_kept():
     create_research_submissions(5)
 
-    def insert_before_delete(execute, sql, params, many, context):
-        if sql.startswith("DELETE"):
+    def insert_before_erasure(execute, sql, params, many, context):
+        if sql.startswith("UPDATE"):
             create_research_submissions(1, month="2025-04")
         return execute(sql, params, many, context)
 
-    with connection.execute_wrapper(insert_before_delete):
+    with connection.execute_wrapper(insert_before_erasure):
         create_snapshot()
 
     assert Submission.objects.get().month == "2025-04"

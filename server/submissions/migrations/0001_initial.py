@@ -8,19 +8,10 @@ class Migration(migrations.Migration):
     initial = True
 
     dependencies = [
-        ("organizations", "0001_initial"),
+        ("organizations", "0002_membership"),
     ]
 
     operations = [
-        migrations.CreateModel(
-            name="Receipt",
-            fields=[
-                ("digest", submissions.models.RowidField(primary_key=True, serialize=False)),
-            ],
-            options={
-                "default_permissions": (),
-            },
-        ),
         migrations.CreateModel(
             name="Submission",
             fields=[
@@ -56,7 +47,7 @@ class Migration(migrations.Migration):
                     models.CheckConstraint(
                         condition=models.Q(
                             models.Q(("target", "company"), ("team_code__isnull", False)),
-                            models.Q(("target", "research"), ("team_code__isnull", True)),
+                            models.Q(("target__in", ["research", ""]), ("team_code__isnull", True)),
                             _connector="OR",
                         ),
                         name="team_code_only_for_company",

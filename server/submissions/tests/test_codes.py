@@ -5,14 +5,13 @@ import pytest
 
 from organizations.models import Organization
 from organizations.services import start_survey
-from submissions.models import Receipt, Submission
+from submissions.models import Submission
 from testing.intake import create_company_payload, post_submission
 
 
 def assert_unknown_code(response):
     assert (response.status_code, response.content) == (422, b'{"error":"unknown_code"}')
-    assert not Submission.objects.exists()
-    assert not Receipt.objects.exists()
+    assert not Submission.including_erased.exists()
 
 
 @pytest.mark.parametrize("separator", ["", " ", "-", " - ", "\n", "\u00a0", "\u200b", "\u2013"])

@@ -4,7 +4,8 @@ import pytest
 from django.db import DatabaseError, transaction
 
 from organizations.models import Survey
-from submissions.models import Submission
+from reports.services import create_reports
+from submissions.models import Submission, erase_submissions
 from testing.concurrency import call_and_disconnect, call_concurrently
 from testing.intake import create_company_payload, create_research_payload, post_submission
 
@@ -33,7 +34,17 @@ def test_retry_succeeds_after_the_survey_has_closed(team_code, close_survey):
 def test_retry_of_a_consumed_submission_is_not_stored_again():
     payload = create_research_payload()
     post_submission(payload)
-    Submission.objects.all().delete()
+    erase_submissions(Submission.objects.all())
+
+    assert post_submission(payload).status_code == 201
+    assert not Submission.objects.exists()
+
+
+def test_retry_succeeds_after_the_reports_are_created(survey, team_code, close_survey):
+    payload = create_company_payload(team_code)
+    post_submission(payload)
+    close_survey()
+    create_reports(survey=survey)
 
     assert post_submission(payload).status_code == 201
     assert not Submission.objects.exists()
@@ -54,7 +65,7 @@ def test_submission_id_stays_usable_after_a_failed_write(monkeypatch):
 
     payload = create_research_payload()
     with monkeypatch.context() as patch:
-        patch.setattr(Submission, "save", raise_database_error)
+        patch.setattr(Submission.objects, "bulk_create", raise_database_error)
         with pytest.raises(DatabaseError):
             post_submission(payload)
 
