@@ -18,7 +18,10 @@ export function SelectionMark({ checked, shape, size = 24 }: SelectionMarkProps)
     <View
       style={[styles.mark, styles[shape], { width: size, height: size }, checked && styles.checked]}
     >
-      {checked && <Icon glyph={Check} size={size * 0.6} color="onPrimary" strokeWidth={2.5} />}
+      {/* Stays mounted, since creating an SVG is the slowest part of a tap. */}
+      <View style={!checked && styles.hidden}>
+        <Icon glyph={Check} size={size * 0.6} color="onPrimary" strokeWidth={2.5} />
+      </View>
     </View>
   );
 }
@@ -30,6 +33,7 @@ const useStyles = createStylesHook(colors => ({
     borderWidth: 1.5,
     borderColor: colors.controlBorder,
   },
+  hidden: { opacity: 0 },
   circle: { borderRadius: radius.pill },
   square: { borderRadius: 8 },
   checked: { backgroundColor: colors.primary, borderColor: colors.primary },

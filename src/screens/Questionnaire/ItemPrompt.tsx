@@ -1,4 +1,4 @@
-import { memo, useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet, View } from 'react-native';
 
@@ -14,11 +14,7 @@ interface ItemPromptProps {
 }
 
 /** Slides in and takes the screen reader's focus when it mounts. */
-export const ItemPrompt = memo(function ItemPrompt({
-  text,
-  position,
-  compact,
-}: ItemPromptProps): ReactElement {
+export function ItemPrompt({ text, position, compact }: ItemPromptProps): ReactElement {
   const { t } = useTranslation();
   const { screenReader } = useDependencies();
   const promptRef = useRef<View>(null);
@@ -47,7 +43,7 @@ export const ItemPrompt = memo(function ItemPrompt({
       </View>
     </Animated.View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1 },

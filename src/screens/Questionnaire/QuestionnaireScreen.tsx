@@ -6,10 +6,16 @@ import { useContent } from '../../services/content/ContentContext';
 import { useResponses } from '../../services/queries/responses';
 import { getById } from '../../utils/content';
 import { QuestionnaireView } from './QuestionnaireView';
+import { SelectedValueContext } from './SelectedValueContext';
 import { useQuestionnaire, type QuestionnaireOptions } from './useQuestionnaire';
 
 function Questionnaire(options: QuestionnaireOptions): ReactElement {
-  return <QuestionnaireView block={options.block} {...useQuestionnaire(options)} />;
+  const { selectedValue, ...state } = useQuestionnaire(options);
+  return (
+    <SelectedValueContext value={selectedValue}>
+      <QuestionnaireView block={options.block} {...state} />
+    </SelectedValueContext>
+  );
 }
 
 type Props = StaticScreenProps<{ assessmentId: string; blockId: string }>;
