@@ -1,10 +1,12 @@
 """Settings from environment variables, with production defaults. See docs/server.md."""
 
+import os
 from datetime import timedelta
 from pathlib import Path
 
 import django_stubs_ext
 import environ
+from django.core.exceptions import ImproperlyConfigured
 
 # Makes generic classes such as ModelAdmin[Team] subscriptable at runtime.
 django_stubs_ext.monkeypatch()
@@ -15,7 +17,11 @@ BASE_DIR = Path(__file__).resolve().parent.parent
 
 # Core
 
-SECRET_KEY = env.str("LEEWAY_SECRET_KEY")
+# Not env.str(), which takes a value that starts with "$" for the name of another variable.
+SECRET_KEY = os.environ.get("LEEWAY_SECRET_KEY")
+if not SECRET_KEY:
+    raise ImproperlyConfigured("Set the LEEWAY_SECRET_KEY environment variable")
+
 ALLOWED_HOSTS = env.list("LEEWAY_ALLOWED_HOSTS")
 DEBUG = env.bool("LEEWAY_DEBUG", default=False)
 TIME_ZONE = env.str("LEEWAY_TIME_ZONE", default="UTC")

@@ -27,6 +27,12 @@ def test_secret_key_has_no_default(load_settings):
         load_settings({"LEEWAY_ALLOWED_HOSTS": "testserver"})
 
 
+def test_secret_key_may_start_with_a_dollar_sign(load_settings):
+    variables = {**REQUIRED_VARIABLES, "LEEWAY_SECRET_KEY": "$secret"}
+
+    assert load_settings(variables)["SECRET_KEY"] == variables["LEEWAY_SECRET_KEY"]
+
+
 def test_debug_is_off_by_default(load_settings):
     assert load_settings(REQUIRED_VARIABLES)["DEBUG"] is False
 
