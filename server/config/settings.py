@@ -18,7 +18,7 @@ BASE_DIR = Path(__file__).resolve().parent.parent
 # Core
 
 # Not env.str(), which takes a value that starts with "$" for the name of another variable.
-SECRET_KEY = os.environ.get("LEEWAY_SECRET_KEY")
+SECRET_KEY = os.environ.get("LEEWAY_SECRET_KEY", "")
 if not SECRET_KEY:
     raise ImproperlyConfigured("Set the LEEWAY_SECRET_KEY environment variable")
 

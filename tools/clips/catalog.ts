@@ -20,7 +20,7 @@ export interface Composition {
   drawFrame?: (time: number) => string[];
 }
 
-export function getCueIntervals(clip: Clip): Interval[] {
+function getCueIntervals(clip: Clip): Interval[] {
   return clip.cueStartSeconds.map((start, index) => ({
     start,
     end: clip.cueStartSeconds[index + 1] ?? clip.durationSeconds,

@@ -5,7 +5,7 @@ import type { Payload } from '../../utils/submission';
 import { REQUEST_HEADERS } from './requestHeaders';
 import type { components } from './schema.generated';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 type Schemas = components['schemas'];
 
