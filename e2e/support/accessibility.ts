@@ -64,17 +64,25 @@ export async function expectNothingClipped(page: Page): Promise<void> {
       );
     }
 
+    // Measured by word: the space at the end of a full line hangs outside its box, unseen.
+    function hasClippedWord(node: Node): boolean {
+      return [...node.textContent!.matchAll(/\S+/g)].some(({ 0: word, index }) => {
+        const range = document.createRange();
+        range.setStart(node, index);
+        range.setEnd(node, index + word.length);
+        const rect = range.getBoundingClientRect();
+        return AXES.some(axis => isClipped(node.parentElement!, rect, axis));
+      });
+    }
+
     const texts: string[] = [];
     const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
     for (let node = walker.nextNode(); node; node = walker.nextNode()) {
       const parent = node.parentElement!;
-      const range = document.createRange();
-      range.selectNode(node);
-      const rect = range.getBoundingClientRect();
       // Text for screen readers only is clipped to one pixel on purpose.
       const isShown = parent.checkVisibility() && parent.getBoundingClientRect().width > 1;
-      if (isShown && node.textContent?.trim() && AXES.some(axis => isClipped(parent, rect, axis))) {
-        texts.push(node.textContent.trim().slice(0, 80));
+      if (isShown && hasClippedWord(node)) {
+        texts.push(node.textContent!.trim().slice(0, 80));
       }
     }
     return texts;
