@@ -21,7 +21,8 @@ export function createQueryClient(onMutationError: (isDeletion: boolean) => void
       mutations: {
         networkMode: 'always',
         retry: false,
-        gcTime: 1000,
+        // A finished mutation holds the text that it saved, so it is dropped at once.
+        gcTime: 100,
         // Mutations of one scope run in turn, so writes are committed in tap order.
         scope: { id: 'database' },
       },
