@@ -1,4 +1,4 @@
-import type { Interval } from './catalog';
+import type { Interval } from './intervals';
 
 export function interpolateNumber(from: number, to: number, progress: number): number {
   return from + (to - from) * progress;

@@ -9,7 +9,7 @@ const FRAME_RATE = 30;
 const TARGET_LOUDNESS_LUFS = -20;
 
 /** The ffmpeg arguments of one stream, which go before and after the last input. */
-export interface Stream {
+interface Stream {
   inputArguments: string[];
   outputArguments: string[];
 }
@@ -41,8 +41,8 @@ export function measureLoudness(inputArguments: string[]): { lufs: number; trueP
 }
 
 /** Normalizes with a constant gain, because dynamic normalization would flatten the breath swells. */
-export function writeAudioStream(track: Track, directory: string): Stream {
-  const pcmPath = path.join(directory, 'audio.pcm');
+export function writeAudioStream(track: Track, outputDirectory: string): Stream {
+  const pcmPath = path.join(outputDirectory, 'audio.pcm');
   writeFileSync(pcmPath, track.samples);
   const inputArguments = ['-f', 'f32le', '-ar', `${SAMPLE_RATE}`, '-ac', '2', '-i', pcmPath];
   const gainDb = TARGET_LOUDNESS_LUFS - measureLoudness(inputArguments).lufs;
@@ -56,14 +56,14 @@ export function writeAudioStream(track: Track, directory: string): Stream {
 export function writeVideoStream(
   drawFrame: (time: number) => string[],
   durationSeconds: number,
-  directory: string,
+  outputDirectory: string,
 ): Stream {
   for (let index = 0; index < durationSeconds * FRAME_RATE; index++) {
     const document = createDocument(drawFrame(index / FRAME_RATE));
-    writeFileSync(path.join(directory, `${index}.svg`), document);
+    writeFileSync(path.join(outputDirectory, `${index}.svg`), document);
   }
   return {
-    inputArguments: ['-framerate', `${FRAME_RATE}`, '-i', path.join(directory, '%d.svg')],
+    inputArguments: ['-framerate', `${FRAME_RATE}`, '-i', path.join(outputDirectory, '%d.svg')],
     outputArguments: [
       // Players assume BT.709 at 720p, while ffmpeg converts with BT.601 by default.
       ['-vf', 'scale=out_color_matrix=bt709:flags=accurate_rnd,format=yuv420p'],

@@ -5,7 +5,7 @@ import path from 'node:path';
 import clips from '../../assets/content/clips.json';
 import { applyFades, applyReverb } from './audio/effects';
 import { createTrack } from './audio/track';
-import type { Clip } from './catalog';
+import type { Clip } from './clip';
 import { createComposition } from './compositions';
 import { encodeStreams, measureLoudness, writeAudioStream, writeVideoStream } from './encode';
 

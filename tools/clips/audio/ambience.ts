@@ -1,5 +1,5 @@
-import { splitInterval, trimInterval } from '../catalog';
 import { easePulse, sampleSine } from '../easing';
+import { splitInterval, trimInterval } from '../intervals';
 import { createNoise, createRandom, getFrequency, NOTES } from './synthesis';
 import { mixSignal, type Track } from './track';
 

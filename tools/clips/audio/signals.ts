@@ -1,5 +1,6 @@
-import type { Interval } from '../catalog';
+import type { Clip } from '../clip';
 import { easeProgress, easePulse, interpolateNumber, sampleSine } from '../easing';
+import type { Interval } from '../intervals';
 import { createNoise, getFrequency, NOTES } from './synthesis';
 import { mixSignal, SAMPLE_RATE, type Track } from './track';
 
@@ -33,6 +34,11 @@ export function addLowBell(track: Track, start: number): void {
 /** Adds an arpeggio of `notes`. The default marks the start of a cue. */
 export function addChime(track: Track, start: number, notes = [NOTES.A4, NOTES.D5]): void {
   notes.forEach((note, index) => addBell(track, start + index * 0.26, note, 0.07, 6));
+}
+
+/** Adds the default chime at the start of every cue except the first. */
+export function addCueChimes(track: Track, { cueStartSeconds }: Clip): void {
+  cueStartSeconds.slice(1).forEach(start => addChime(track, start));
 }
 
 /** Adds a short, quiet note for counting or for an event on screen. */

@@ -1,4 +1,4 @@
-import type { Interval } from '../catalog';
+import type { Interval } from '../intervals';
 
 export const SAMPLE_RATE = 32000;
 
@@ -9,7 +9,7 @@ export interface Track {
 }
 
 /** Returns the sample at `time`, in seconds from the clip start. Is called once per sample, in order. */
-export type Signal = (time: number) => number;
+type Signal = (time: number) => number;
 
 export function createTrack(durationSeconds: number): Track {
   return { durationSeconds, samples: new Float32Array(durationSeconds * SAMPLE_RATE * 2) };

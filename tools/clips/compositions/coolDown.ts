@@ -1,7 +1,8 @@
 import { addPad, addWind, PROGRESSIONS } from '../audio/ambience';
 import { addGlide, addLowBell } from '../audio/signals';
 import { NOTES } from '../audio/synthesis';
-import { type Clip, type Composition, getNamedCues, splitInterval } from '../catalog';
+import { type Clip, type Composition, getNamedCues } from '../clip';
+import { splitIntoPeriods } from '../intervals';
 
 export function composeCoolDown(clip: Clip): Composition {
   const cues = getNamedCues(clip, [
@@ -17,12 +18,12 @@ export function composeCoolDown(clip: Clip): Composition {
   ]);
   const inhaleSeconds = cues.inhale.end - cues.inhale.start;
   const breathing = { start: cues.inhale.start, end: cues.loosen.end };
-  const breathCount = (breathing.end - breathing.start) / (cues.exhale.end - cues.inhale.start);
+  const breaths = splitIntoPeriods(breathing, cues.exhale.end - cues.inhale.start);
   return {
     addAudio(track) {
       addPad(track, PROGRESSIONS.low, 0.022);
       addWind(track, 0.07);
-      for (const { start, end } of splitInterval(breathing, breathCount)) {
+      for (const { start, end } of breaths) {
         const secondInhaleStart = start + 0.65 * inhaleSeconds;
         const exhaleStart = start + inhaleSeconds;
         addGlide(track, { start, end: secondInhaleStart - 0.15 }, NOTES.D4, NOTES.Fs4);

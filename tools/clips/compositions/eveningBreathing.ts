@@ -1,6 +1,7 @@
 import { addPad, addWind, PROGRESSIONS } from '../audio/ambience';
 import { addBreath, addLowBell } from '../audio/signals';
-import { type Clip, type Composition, getNamedCues, splitInterval } from '../catalog';
+import { type Clip, type Composition, getNamedCues } from '../clip';
+import { splitIntoPeriods } from '../intervals';
 
 export function composeEveningBreathing(clip: Clip): Composition {
   const cues = getNamedCues(clip, [
@@ -17,15 +18,13 @@ export function composeEveningBreathing(clip: Clip): Composition {
   ]);
   const inhaleSeconds = cues.inhale.end - cues.inhale.start;
   const breathing = { start: cues.inhale.start, end: cues.outro.start };
-  const breathCount = (breathing.end - breathing.start) / (cues.exhale.end - cues.inhale.start);
+  const breaths = splitIntoPeriods(breathing, cues.exhale.end - cues.inhale.start);
   return {
     addAudio(track) {
       addPad(track, PROGRESSIONS.low, 0.02);
       addWind(track, 0.05);
       addLowBell(track, cues.intro.start + 2);
-      splitInterval(breathing, breathCount).forEach(breath =>
-        addBreath(track, breath, inhaleSeconds),
-      );
+      breaths.forEach(breath => addBreath(track, breath, inhaleSeconds));
       addLowBell(track, cues.outro.start);
     },
   };

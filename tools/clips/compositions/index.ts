@@ -1,4 +1,4 @@
-import type { Clip, Composition } from '../catalog';
+import type { Clip, Composition } from '../clip';
 import { composeBoxBreathing } from './boxBreathing';
 import { composeCircleOfInfluence } from './circleOfInfluence';
 import { composeCoolDown } from './coolDown';

@@ -2,23 +2,16 @@ import { addPad, addWind, PROGRESSIONS } from '../audio/ambience';
 import { addBreath, addLowBell, addTick } from '../audio/signals';
 import { NOTES } from '../audio/synthesis';
 import type { Track } from '../audio/track';
-import {
-  type Clip,
-  type Composition,
-  getNamedCues,
-  type Interval,
-  splitInterval,
-  trimInterval,
-} from '../catalog';
+import { type Clip, type Composition, getNamedCues } from '../clip';
+import { type Interval, splitInterval, trimInterval } from '../intervals';
 
 const INHALE_SECONDS = 4;
 const COUNTDOWN_NOTES = [NOTES.B5, NOTES.A5, NOTES.Fs5, NOTES.E5, NOTES.D5];
 
 function addCountdown(track: Track, cue: Interval, count: number): void {
-  const counting = trimInterval(cue, 5);
-  const stepSeconds = (counting.end - counting.start) / count;
-  COUNTDOWN_NOTES.slice(-count).forEach((note, index) => {
-    addTick(track, counting.start + index * stepSeconds, note, 0.055);
+  const notes = COUNTDOWN_NOTES.slice(-count);
+  splitInterval(trimInterval(cue, 5), count).forEach(({ start }, index) => {
+    addTick(track, start, notes[index]!, 0.055);
   });
 }
 

@@ -1,13 +1,13 @@
 import { addPad, addSurf, PROGRESSIONS } from '../audio/ambience';
-import { addChime } from '../audio/signals';
-import type { Clip, Composition } from '../catalog';
+import { addCueChimes } from '../audio/signals';
+import type { Clip, Composition } from '../clip';
 
 export function composeRealPause(clip: Clip): Composition {
   return {
     addAudio(track) {
       addPad(track, PROGRESSIONS.bright, 0.014);
       addSurf(track, 0.19);
-      clip.cueStartSeconds.slice(1).forEach(start => addChime(track, start));
+      addCueChimes(track, clip);
     },
   };
 }

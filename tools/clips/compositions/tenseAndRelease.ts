@@ -1,7 +1,8 @@
 import { addPad, addWind, PROGRESSIONS } from '../audio/ambience';
 import { addChime, addGlide, addLowBell, addTick } from '../audio/signals';
 import { NOTES } from '../audio/synthesis';
-import { type Clip, type Composition, getNamedCues, splitInterval, trimInterval } from '../catalog';
+import { type Clip, type Composition, getNamedCues } from '../clip';
+import { splitInterval, trimInterval } from '../intervals';
 
 const { D4, A4, D5, Fs5, A5 } = NOTES;
 

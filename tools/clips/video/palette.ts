@@ -28,7 +28,6 @@ export const COLORS = {
   sandSky: '#FBE7BF',
   violet: '#8D86C4',
   violetDark: '#4B4787',
-  violetHalo: '#CDC6EA',
   skinLight: '#F0C39E',
   skinLightShade: '#E2A97F',
   skinDark: '#BE8058',

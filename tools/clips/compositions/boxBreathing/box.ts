@@ -1,5 +1,5 @@
-import { type Interval } from '../../catalog';
 import { easeProgress, easePulses, getProgress, interpolateNumber } from '../../easing';
+import type { Interval } from '../../intervals';
 import { getPolarPoint, ORIGIN, type Point } from '../../video/geometry';
 import { COLORS } from '../../video/palette';
 import { createPolylinePath, drawCircle, drawGroup, strokePath } from '../../video/svg';

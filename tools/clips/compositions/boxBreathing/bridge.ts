@@ -1,5 +1,5 @@
-import { type Interval, trimInterval } from '../../catalog';
 import { easeProgress, easePulse, easeRamp, interpolateNumber, sampleSine } from '../../easing';
+import { type Interval, trimInterval } from '../../intervals';
 import { COLORS } from '../../video/palette';
 import { drawTree } from '../../video/scenery';
 import { drawCircle, drawClippedGroup, drawGroup, fillPath, strokePath } from '../../video/svg';

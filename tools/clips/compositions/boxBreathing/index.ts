@@ -1,14 +1,9 @@
 import { addPad, addWind, PROGRESSIONS } from '../../audio/ambience';
 import { addChime, addGlide, addTick } from '../../audio/signals';
 import { NOTES } from '../../audio/synthesis';
-import {
-  type Clip,
-  type Composition,
-  getNamedCues,
-  splitInterval,
-  trimInterval,
-} from '../../catalog';
+import { type Clip, type Composition, getNamedCues } from '../../clip';
 import { easePulses, easeRamp } from '../../easing';
+import { splitInterval, splitIntoPeriods, trimInterval } from '../../intervals';
 import { interpolateFields } from '../../video/geometry';
 import { COLORS } from '../../video/palette';
 import { drawDriftingCloud, drawSky, drawSpeechBubble, drawWater } from '../../video/scenery';
@@ -30,10 +25,7 @@ export function composeBoxBreathing(clip: Clip): Composition {
     'outro',
   ]);
   const breathing = { start: cues.inhale.start, end: cues.lastRound.end };
-  const rounds = splitInterval(
-    breathing,
-    (breathing.end - breathing.start) / (cues.holdEmpty.end - cues.inhale.start),
-  );
+  const rounds = splitIntoPeriods(breathing, cues.holdEmpty.end - cues.inhale.start);
   const phases = rounds.flatMap(round => splitInterval(round, 4));
   const phaseSeconds = cues.inhale.end - cues.inhale.start;
   const breaths = rounds.map(round => trimInterval(round, 0, phaseSeconds));

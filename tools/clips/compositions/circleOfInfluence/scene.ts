@@ -1,7 +1,7 @@
 import { easePulse, easeRamp, interpolateNumber, sampleSine } from '../../easing';
 import { getPolarPoint, interpolateFields, ORIGIN, type Point } from '../../video/geometry';
+import { drawCompass, drawPlant } from '../../video/objects';
 import { COLORS, interpolateColor } from '../../video/palette';
-import { drawCompass, drawPlant } from '../../video/props';
 import { drawSky, drawSpeechBubble, drawWater } from '../../video/scenery';
 import { createArcPath, drawCircle, drawGroup, fillPath, strokePath } from '../../video/svg';
 import { type Worry, WORRIES, MOVE_SECONDS, type Timeline } from './timeline';

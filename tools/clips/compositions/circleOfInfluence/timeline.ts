@@ -1,5 +1,5 @@
-import { type Clip, getNamedCues } from '../../catalog';
-import { type Point } from '../../video/geometry';
+import { type Clip, getNamedCues } from '../../clip';
+import type { Point } from '../../video/geometry';
 
 export interface Worry extends Point {
   zone: 'control' | 'influence' | 'concern';

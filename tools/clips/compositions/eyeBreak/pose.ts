@@ -5,7 +5,7 @@ import {
   type FigurePose,
   interpolateArmPose,
 } from '../../video/figure';
-import { type Movements } from './timeline';
+import type { Movements } from './timeline';
 
 const RESTING_ARM = createArmPose(11, 2);
 const RUBBING_ARM: ArmPose = {

@@ -1,9 +1,9 @@
-import { trimInterval } from '../../catalog';
 import { easePulse, easeRamp, getProgress, interpolateNumber, sampleSine } from '../../easing';
+import { trimInterval } from '../../intervals';
 import { type Appearance, drawFigure } from '../../video/figure';
 import { interpolateFields, ORIGIN, type Point } from '../../video/geometry';
+import { drawKite } from '../../video/objects';
 import { COLORS, interpolateColor } from '../../video/palette';
-import { drawKite } from '../../video/props';
 import {
   drawDriftingCloud,
   drawFarHill,
@@ -20,8 +20,8 @@ import {
   drawRectangle,
   strokePath,
 } from '../../video/svg';
-import { type Timeline, getMovements, type Movements } from './timeline';
 import { getPose } from './pose';
+import { type Timeline, getMovements, type Movements } from './timeline';
 
 const APPEARANCE: Appearance = {
   skinColor: COLORS.skinDark,

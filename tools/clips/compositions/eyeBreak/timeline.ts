@@ -1,5 +1,6 @@
-import { type Clip, getNamedCues, splitInterval, trimInterval } from '../../catalog';
+import { type Clip, getNamedCues } from '../../clip';
 import { easeProgress, easePulse, easePulses, easeRamp, sampleSine } from '../../easing';
+import { splitInterval, trimInterval } from '../../intervals';
 import { getPolarPoint, ORIGIN, type Point } from '../../video/geometry';
 
 export function createTimeline(clip: Clip) {

@@ -1,9 +1,9 @@
 import { addPad, addWind, PROGRESSIONS } from '../../audio/ambience';
-import { addChime, addTick } from '../../audio/signals';
+import { addCueChimes, addTick } from '../../audio/signals';
 import { NOTES } from '../../audio/synthesis';
-import { type Clip, type Composition } from '../../catalog';
-import { createTimeline } from './timeline';
+import type { Clip, Composition } from '../../clip';
 import { drawScene } from './scene';
+import { createTimeline } from './timeline';
 
 export function composeShoulderStretch(clip: Clip): Composition {
   const timeline = createTimeline(clip);
@@ -11,7 +11,7 @@ export function composeShoulderStretch(clip: Clip): Composition {
     addAudio(track) {
       addPad(track, PROGRESSIONS.bright, 0.02);
       addWind(track, 0.06);
-      clip.cueStartSeconds.slice(1).forEach(start => addChime(track, start));
+      addCueChimes(track, clip);
       timeline.shrugs.forEach(({ end }) => addTick(track, end - 0.9, NOTES.Fs4));
       timeline.turns.slice(1).forEach(({ start }) => addTick(track, start, NOTES.Fs5));
     },

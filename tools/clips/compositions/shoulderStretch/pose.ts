@@ -1,7 +1,7 @@
 import { easePulse, interpolateNumber, sampleSine } from '../../easing';
 import { createArmPose, type FigurePose } from '../../video/figure';
 import { getPolarPoint } from '../../video/geometry';
-import { type Movements } from './timeline';
+import type { Movements } from './timeline';
 
 export function getPose(time: number, movements: Movements): FigurePose {
   const { slouch, shrug, roll, rollAngle, tilt, turn, nod, reach, shake, smile } = movements;

@@ -1,8 +1,8 @@
 import { easeRamp, interpolateNumber, sampleSine } from '../../easing';
 import { type Appearance, drawFigure } from '../../video/figure';
 import { ORIGIN } from '../../video/geometry';
+import { drawBalloon } from '../../video/objects';
 import { COLORS } from '../../video/palette';
-import { drawBalloon } from '../../video/props';
 import {
   drawArcArrow,
   drawArrowhead,
@@ -13,8 +13,8 @@ import {
   drawTree,
 } from '../../video/scenery';
 import { createArcPath, drawCircle, drawGroup, strokePath } from '../../video/svg';
-import { type Timeline, getMovements, type Movements } from './timeline';
 import { getPose } from './pose';
+import { type Timeline, getMovements, type Movements } from './timeline';
 
 const APPEARANCE: Appearance = {
   skinColor: COLORS.skinLight,

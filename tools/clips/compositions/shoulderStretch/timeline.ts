@@ -1,5 +1,6 @@
-import { type Clip, getNamedCues, splitInterval, trimInterval } from '../../catalog';
+import { type Clip, getNamedCues } from '../../clip';
 import { easeProgress, easePulse, easePulses, easeRamp } from '../../easing';
+import { splitInterval, trimInterval } from '../../intervals';
 
 export function createTimeline(clip: Clip) {
   const cues = getNamedCues(clip, [

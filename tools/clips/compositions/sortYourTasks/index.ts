@@ -1,9 +1,9 @@
 import { addPad, addWind, PROGRESSIONS } from '../../audio/ambience';
-import { addChime, addTick } from '../../audio/signals';
+import { addCueChimes, addTick } from '../../audio/signals';
 import { NOTES } from '../../audio/synthesis';
-import { type Clip, type Composition } from '../../catalog';
-import { TASKS, MOVE_SECONDS, createTimeline } from './timeline';
+import type { Clip, Composition } from '../../clip';
 import { drawScene } from './scene';
+import { TASKS, MOVE_SECONDS, createTimeline } from './timeline';
 
 export function composeSortYourTasks(clip: Clip): Composition {
   const timeline = createTimeline(clip);
@@ -11,7 +11,7 @@ export function composeSortYourTasks(clip: Clip): Composition {
     addAudio(track) {
       addPad(track, PROGRESSIONS.warm, 0.02);
       addWind(track, 0.06);
-      clip.cueStartSeconds.slice(1).forEach(start => addChime(track, start));
+      addCueChimes(track, clip);
       TASKS.forEach((task, index) => {
         addTick(track, timeline.getListingStart(index) + MOVE_SECONDS, NOTES.A4, 0.03);
         addTick(track, timeline.getSortingStart(task) + MOVE_SECONDS, NOTES.Fs5, 0.03);

@@ -1,10 +1,15 @@
 import { easeRamp, interpolateNumber, sampleSine } from '../../easing';
 import { interpolateFields } from '../../video/geometry';
-import { type Category } from './props';
-import { type Task, type Timeline } from './timeline';
+import type { Category } from './objects';
+import type { Task, Timeline } from './timeline';
 
 export const COLUMNS: Category[] = ['today', 'later', 'delegate'];
 export const FOCUS_TRANSFORM = { x: 96, y: 96, rotation: 0, scale: 2 };
+
+/** The progress of the transition from the signposts to the priority task. */
+export function getFocusProgress(time: number, { focus }: Timeline): number {
+  return easeRamp(time, focus.start + 2, 3);
+}
 
 export function getClipboardPosition(time: number, { list, today, focus }: Timeline) {
   return {
@@ -29,7 +34,7 @@ export function getSignpostTransform(time: number, timeline: Timeline, category:
   const rise = easeRamp(time, timeline[category].start + 1.2, 2.3);
   const sorting = { x: 145 + 82 * columnIndex, y: interpolateNumber(230, 46, rise), scale: 1.1 };
   const background = { x: 212 + 55 * columnIndex, y: 88, scale: 0.74 };
-  return interpolateFields(sorting, background, easeRamp(time, timeline.focus.start + 2, 3));
+  return interpolateFields(sorting, background, getFocusProgress(time, timeline));
 }
 
 export function getSignTransform(time: number, timeline: Timeline, { category, rowIndex }: Task) {

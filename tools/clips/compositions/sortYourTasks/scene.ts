@@ -1,20 +1,21 @@
-import { trimInterval } from '../../catalog';
 import { easeProgress, easePulse, easeRamp, interpolateNumber, sampleSine } from '../../easing';
+import { trimInterval } from '../../intervals';
 import { type Appearance, createArmPose, drawFigure } from '../../video/figure';
 import { interpolateFields, ORIGIN } from '../../video/geometry';
 import { COLORS } from '../../video/palette';
 import { drawDriftingCloud, drawFarHill, drawSky } from '../../video/scenery';
 import { drawCircle, drawGroup, fillPath } from '../../video/svg';
-import { drawCard, drawClipboard, drawSignpost, drawSteps } from './props';
-import { type Task, TASKS, INCOMING_TASK, MOVE_SECONDS, type Timeline } from './timeline';
 import {
   COLUMNS,
   FOCUS_TRANSFORM,
   getClipboardPosition,
+  getFocusProgress,
   getPersonX,
   getSignpostTransform,
   getSignTransform,
 } from './layout';
+import { drawCard, drawClipboard, drawSignpost, drawSteps } from './objects';
+import { type Task, TASKS, INCOMING_TASK, MOVE_SECONDS, type Timeline } from './timeline';
 
 const APPEARANCE: Appearance = {
   skinColor: COLORS.skinLight,
@@ -61,7 +62,7 @@ function drawTask(time: number, timeline: Timeline, task: Task, index: number): 
   const listed = { x: clipboard.x, y: clipboard.y - 62 + 19 * index, rotation: 0, scale: 0.98 };
   const sortingStart = timeline.getSortingStart(task);
   const isPriority = task.category === 'today' && task.rowIndex === 0;
-  const focus = isPriority ? easeRamp(time, timeline.focus.start + 2, 3) : 0;
+  const focus = isPriority ? getFocusProgress(time, timeline) : 0;
   const unfolding = isPriority ? easeRamp(time, timeline.steps.start + 1, 6) : 0;
 
   let transform = interpolateFields(
@@ -106,7 +107,7 @@ function drawIncomingTask(time: number, timeline: Timeline): string {
 }
 
 export function drawScene(time: number, timeline: Timeline): string[] {
-  const focus = easeRamp(time, timeline.focus.start + 2, 3);
+  const focus = getFocusProgress(time, timeline);
   const haloX = getPersonX(time, timeline) + 347 * easeRamp(time, timeline.today.start - 1, 3);
   // A card is drawn last while it moves to a signpost, so that it passes over the others.
   const isMoving = (task: Task) =>

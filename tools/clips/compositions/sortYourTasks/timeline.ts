@@ -1,5 +1,5 @@
-import { type Clip, getNamedCues } from '../../catalog';
-import { type Category } from './props';
+import { type Clip, getNamedCues } from '../../clip';
+import type { Category } from './objects';
 
 export interface Task {
   category: Category;

@@ -10,14 +10,14 @@ import {
   strokePath,
 } from '../../video/svg';
 
-const sunRays = [0, 45, 90, 135, 180, 225, 270, 315].map(angle =>
+const SUN_RAYS = [0, 45, 90, 135, 180, 225, 270, 315].map(angle =>
   createPolylinePath([getPolarPoint(ORIGIN, 9, angle), getPolarPoint(ORIGIN, 11, angle)]),
 );
 
 const CATEGORIES = {
   today: {
     color: COLORS.terracotta,
-    icon: [drawCircle(ORIGIN, 5.4, COLORS.white), strokePath(sunRays.join(''), COLORS.white, 2)],
+    icon: [drawCircle(ORIGIN, 5.4, COLORS.white), strokePath(SUN_RAYS.join(''), COLORS.white, 2)],
   },
   later: {
     color: COLORS.teal,
@@ -40,7 +40,7 @@ const CATEGORIES = {
 
 export type Category = keyof typeof CATEGORIES;
 
-export interface CardState {
+interface CardState {
   /** The color of an unassigned card. */
   baseColor: string;
   category: Category;

@@ -1,4 +1,5 @@
 import type { Track } from './audio/track';
+import type { Interval } from './intervals';
 
 /** The fields of an `assets/content/clips.json` entry that the renderer reads. */
 export interface Clip {
@@ -6,12 +7,6 @@ export interface Clip {
   mediaRef: string;
   durationSeconds: number;
   cueStartSeconds: number[];
-}
-
-/** A time range in seconds from the start of the clip. */
-export interface Interval {
-  start: number;
-  end: number;
 }
 
 export interface Composition {
@@ -40,18 +35,4 @@ export function getNamedCues<Name extends string>(
   }
   const entries = intervals.map((interval, index) => [names[index], interval]);
   return Object.fromEntries(entries) as Record<Name, Interval>;
-}
-
-/** Divides `interval` into `count` consecutive intervals of equal duration. */
-export function splitInterval({ start, end }: Interval, count: number): Interval[] {
-  const duration = (end - start) / count;
-  return Array.from({ length: count }, (_, index) => ({
-    start: start + index * duration,
-    end: start + (index + 1) * duration,
-  }));
-}
-
-/** Shortens `interval` by `leadSeconds` at its start and `tailSeconds` at its end. */
-export function trimInterval(interval: Interval, leadSeconds: number, tailSeconds = 0): Interval {
-  return { start: interval.start + leadSeconds, end: interval.end - tailSeconds };
 }
