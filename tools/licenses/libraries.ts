@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-export interface Library {
+interface Library {
   name: string;
   /** An SPDX ID. */
   license: string;
@@ -15,7 +15,7 @@ interface PackageManifest {
 
 /**
  * These packages declare build tools or code for other platforms as dependencies. Only the listed
- * dependencies reach a phone. `npm run bundle` fails if a bundle holds a package that is missing.
+ * dependencies are bundled. `npm run bundle` fails if a bundle contains an unlisted package.
  */
 const SHIPPED_DEPENDENCIES: Record<string, string[]> = {
   axios: [],
@@ -109,9 +109,9 @@ function readManifest(directory: string): PackageManifest {
 function readCopyright(licensePath: string): string {
   const notices = readFileSync(licensePath, 'utf8').match(/^[# ]*Copyright (\([cC]\)|©|\d).*/gm);
   if (!notices) {
-    throw new Error(`${licensePath} holds no copyright notice`);
+    throw new Error(`${licensePath} contains no copyright notice`);
   }
-  // Addresses add size, and are no part of the notice.
+  // Email addresses and URLs add size, and are not part of the notice.
   return notices.map(notice => notice.replace(/^[# ]+| <.*?>| \(http.*?\)/g, '').trim()).join('\n');
 }
 

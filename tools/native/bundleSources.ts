@@ -1,13 +1,13 @@
 const LAST_PACKAGE_PATTERN = /.*node_modules\/((?:@[^/]+\/)?[^/]+)/;
 
 /**
- * Throws if a release bundle holds development code, or a package without a license notice.
+ * Throws if a release bundle contains development code, or a package without a license notice.
  * `sourcePaths` are relative to the project root.
  */
 export function checkBundleSources(sourcePaths: string[], licensedNames: string[]): void {
   const developmentPaths = sourcePaths.filter(sourcePath => sourcePath.startsWith('dev/'));
   if (developmentPaths.length > 0) {
-    throw new Error(`the release bundle holds modules of dev/: ${developmentPaths.join(', ')}`);
+    throw new Error(`the release bundle contains modules of dev/: ${developmentPaths.join(', ')}`);
   }
 
   const packageNames = new Set(

@@ -87,7 +87,9 @@ describe('privacy', () => {
   });
 
   it('overlays the window while the scene is inactive', () => {
-    expect(sceneDelegate).toMatch(/func sceneWillResignActive[^]*addSubview\(privacyOverlay\)/);
+    expect(sceneDelegate).toMatch(
+      /func sceneWillResignActive(?:(?!func )[^])*addSubview\(privacyOverlay\)/,
+    );
   });
 });
 
