@@ -44,17 +44,22 @@ export class AppPage {
     });
   }
 
+  async reloadWithFault(fault: Fault): Promise<void> {
+    await this.setFault(fault);
+    await this.page.reload();
+  }
+
   /** Returns the first visible element of `role` whose name contains `name`. */
-  find(name: string | RegExp, role: Role = 'button'): Locator {
+  findByRole(name: string | RegExp, role: Role = 'button'): Locator {
     return this.page.getByRole(role, { name }).first();
   }
 
-  findText(text: string | RegExp): Locator {
+  findByText(text: string | RegExp): Locator {
     return this.page.getByText(text).filter({ visible: true }).first();
   }
 
   press(name: string | RegExp, role?: Role): Promise<void> {
-    return this.find(name, role).click();
+    return this.findByRole(name, role).click();
   }
 
   openTab(name: keyof typeof en.tabs): Promise<void> {
@@ -87,6 +92,15 @@ export class AppPage {
     await this.press(name);
   }
 
+  openAssessmentPicker(): Promise<void> {
+    return this.press(this.t('results.pickLabel', { date: '' }));
+  }
+
+  async selectAssessment(index: number): Promise<void> {
+    await this.openAssessmentPicker();
+    await this.page.getByRole('dialog').getByRole('radio').nth(index).click();
+  }
+
   async openShare(): Promise<void> {
     await this.openTab('Results');
     await this.press(new RegExp(`^${this.t('results.share')}$`));
@@ -98,11 +112,11 @@ export class AppPage {
 
   async consentToCompany(orgCode: string, teamCode: string): Promise<void> {
     await this.press(this.t('share.company.consent'), 'switch');
-    await this.find(this.t('share.orgCode.label'), 'textbox').fill(orgCode);
-    await this.find(this.t('share.teamCode.label'), 'textbox').fill(teamCode);
+    await this.findByRole(this.t('share.orgCode.label'), 'textbox').fill(orgCode);
+    await this.findByRole(this.t('share.teamCode.label'), 'textbox').fill(teamCode);
   }
 
-  send(): Promise<void> {
+  sendSubmissions(): Promise<void> {
     return this.press(new RegExp(`^${this.t('share.send')}$`));
   }
 }

@@ -14,7 +14,7 @@ async function answerItems(app: AppPage, items: Item[]): Promise<void> {
   }
 }
 
-test('a new user gets from Welcome to Results, across a reload and with a clean console', async ({
+test('a new user completes an assessment across a reload, without console errors or warnings', async ({
   app,
   page,
 }) => {
@@ -35,21 +35,21 @@ test('a new user gets from Welcome to Results, across a reload and with a clean 
   await app.press('Next block');
   await answerItems(app, secondBlock!.items.slice(0, 10));
   await app.press('Close');
-  await expect(app.findText('In progress · 10 of 20')).toBeVisible();
+  await expect(app.findByText('In progress · 10 of 20')).toBeVisible();
 
   await page.reload();
   await app.press('Continue');
-  await expect(app.findText('Item 11 of 20')).toBeVisible();
+  await expect(app.findByText('Item 11 of 20')).toBeVisible();
   await answerItems(app, secondBlock!.items.slice(10));
-  await expect(app.find('Time pressure', 'heading')).toBeVisible();
+  await expect(app.findByRole('Time pressure', 'heading')).toBeVisible();
   for (const block of laterBlocks) {
     await app.press('Next block');
     await answerItems(app, block.items);
   }
   await app.press('See your results');
 
-  await expect(app.find('Your main focus: High time pressure', 'heading')).toBeVisible();
-  await expect(app.findText('Too many things at once')).toBeVisible();
+  await expect(app.findByRole('Your main focus: High time pressure', 'heading')).toBeVisible();
+  await expect(app.findByText('Too many things at once')).toBeVisible();
   expect(consoleProblems).toEqual([]);
 });
 
@@ -58,9 +58,9 @@ test('a double click on Next advances one item', async ({ app }) => {
   await app.openBlock('work_content');
   await app.press('Change my answers');
 
-  await app.find(/^Next$/).dblclick();
+  await app.findByRole(/^Next$/).dblclick();
 
-  await expect(app.findText('Item 2 of 16')).toBeVisible();
+  await expect(app.findByText('Item 2 of 16')).toBeVisible();
 });
 
 test('the focused field stays visible when a keyboard shrinks the viewport', async ({

@@ -1,33 +1,43 @@
 import { expect } from '@playwright/test';
 
-import { startStubServer } from '../../dev/stubServer/stubServer';
+import { startStubServer, type StubServer } from '../../dev/stubServer/stubServer';
 import { getById, type Clip } from '../../src/utils/content';
 import type { AppPage } from './AppPage';
 import { test } from './fixtures';
 
 const FAILURE_MESSAGE = 'Media needs a connection; text content is available.';
 
-function readPosition({ page }: AppPage): Promise<number> {
+function getPositionSeconds({ page }: AppPage): Promise<number> {
   return page.locator('video').evaluate((video: HTMLVideoElement) => video.currentTime);
 }
 
 test.beforeEach(({ app }) => app.launch('completed'));
 
 for (const clipId of ['evening_breathing', 'shoulder_stretch']) {
-  test(`${clipId} plays and seeks from the Django server`, async ({ app, page }) => {
-    const clip = getById(app.content.measures, clipId) as Clip;
+  test(`${clipId} plays from the Django server`, async ({ app }) => {
     await app.openMeasure(clipId);
 
     await app.press('Play');
-    await expect.poll(() => readPosition(app)).toBeGreaterThan(0.5);
+
+    await expect.poll(() => getPositionSeconds(app)).toBeGreaterThan(0.5);
+  });
+
+  test(`${clipId} continues to play after a seek to its midpoint`, async ({ app, page }) => {
+    const clip = getById(app.content.measures, clipId) as Clip;
+    await app.openMeasure(clipId);
+    await app.press('Play');
+    await expect.poll(() => getPositionSeconds(app)).toBeGreaterThan(0.5);
+
     await page.getByRole('slider').click();
 
-    await expect.poll(() => readPosition(app)).toBeGreaterThan(clip.durationSeconds / 2 + 0.5);
+    await expect
+      .poll(() => getPositionSeconds(app))
+      .toBeGreaterThan(clip.durationSeconds / 2 + 0.5);
   });
 }
 
 test.describe('against the stub server', () => {
-  const stubTest = test.extend<{ stub: Awaited<ReturnType<typeof startStubServer>> }>({
+  const stubTest = test.extend<{ stub: StubServer }>({
     stub: async ({ app, page }, provide) => {
       const stub = await startStubServer();
       await page.route('**/media/*', route =>
@@ -45,7 +55,7 @@ test.describe('against the stub server', () => {
 
       await app.press('Play');
 
-      await expect(app.findText(FAILURE_MESSAGE)).toBeVisible({ timeout: 30_000 });
+      await expect(app.findByText(FAILURE_MESSAGE)).toBeVisible({ timeout: 30_000 });
       expect(stub.requests).not.toEqual([]);
     });
   }
@@ -55,27 +65,30 @@ test.describe('against the stub server', () => {
 
     await app.press('Play');
 
-    await expect(app.findText('Loading…')).toBeVisible();
+    await expect(app.findByText('Loading…')).toBeVisible();
   });
 
-  stubTest('a retry plays once the server answers again', async ({ app, stub }) => {
+  stubTest('a retry plays once the server responds again', async ({ app, stub }) => {
     stub.setMediaMode('notFound');
     await app.press('Play');
-    await app.findText(FAILURE_MESSAGE).waitFor();
+    await app.findByText(FAILURE_MESSAGE).waitFor();
     stub.setMediaMode('normal');
 
     await app.press('Try again');
 
-    await expect.poll(() => readPosition(app)).toBeGreaterThan(0);
+    await expect.poll(() => getPositionSeconds(app)).toBeGreaterThan(0);
   });
 });
 
-test('playing offline shows the connection message above the text', async ({ app, context }) => {
+test('playing offline shows the connection message and the cues as text', async ({
+  app,
+  context,
+}) => {
   await app.openMeasure('evening_breathing');
   await context.setOffline(true);
 
   await app.press('Play');
 
-  await expect(app.findText(FAILURE_MESSAGE)).toBeVisible();
-  await expect(app.find('Read instead', 'heading')).toBeVisible();
+  await expect(app.findByText(FAILURE_MESSAGE)).toBeVisible();
+  await expect(app.findByRole('Read instead', 'heading')).toBeVisible();
 });

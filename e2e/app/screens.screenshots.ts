@@ -3,8 +3,9 @@ import type { Page } from '@playwright/test';
 import { MAX_FONT_SCALES, typography, type TextVariant } from '../../src/components/theme/tokens';
 import { doubleTextSize } from '../support/accessibility';
 import { saveScreenshot } from '../support/screenshots';
+import { SMALL_PHONE_VIEWPORT } from '../support/viewports';
 import { test } from './fixtures';
-import { APP_STATES, showState } from './states';
+import { APP_STATES, openState } from './states';
 
 const MAX_EXPANDED_HEIGHT = 3000;
 
@@ -38,7 +39,7 @@ test.describe('English', () => {
 
   for (const [name, state] of Object.entries(APP_STATES)) {
     test(`${name} in light and dark`, async ({ app, page }) => {
-      await showState(app, state, { hasSystemBars: true });
+      await openState(app, state, { hasSystemBars: true });
       await saveScreenshot(page, `light/${name}`);
       await page.emulateMedia({ colorScheme: 'dark' });
       await saveScreenshot(page, `dark/${name}`);
@@ -50,17 +51,17 @@ test.describe('English', () => {
 });
 
 test.describe('German', () => {
-  test.use({ locale: 'de-DE', viewport: { width: 320, height: 568 } });
+  test.use({ locale: 'de-DE', viewport: SMALL_PHONE_VIEWPORT });
 
   for (const [name, state] of Object.entries(APP_STATES)) {
     test(`${name} on a small phone`, async ({ app, page }) => {
-      await showState(app, state);
+      await openState(app, state);
       await expandViewport(page);
       await saveScreenshot(page, `german-small/${name}`);
     });
 
     test(`${name} with large text`, async ({ app, page }) => {
-      await showState(app, state, { fontScale: 2 });
+      await openState(app, state, { fontScale: 2 });
       await doubleTextSize(page, FONT_SCALE_LIMITS);
       await expandViewport(page);
       await saveScreenshot(page, `german-large-text/${name}`);

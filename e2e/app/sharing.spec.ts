@@ -4,7 +4,7 @@ import demo from '../../dev/server/demo.json';
 import { PREVIEW_URL } from '../support/environment';
 import { test } from './fixtures';
 
-test('both targets are sent to the Django server, with codes as people type them', async ({
+test('the Django server accepts both targets, with lowercase codes and trailing spaces', async ({
   app,
   page,
 }) => {
@@ -22,20 +22,20 @@ test('both targets are sent to the Django server, with codes as people type them
     `${demo.teamCode.toLowerCase()} `,
   );
 
-  await app.send();
+  await app.sendSubmissions();
 
   await expect(page.getByText('Sent', { exact: true })).toHaveCount(2);
   expect(statusCodes).toEqual([201, 201]);
 });
 
-test('the Django server refuses an unknown code', async ({ app }) => {
+test('the Django server rejects an unknown code', async ({ app }) => {
   await app.launch('completed');
   await app.openShare();
   await app.consentToCompany(demo.organizationCode, 'nonsense');
 
-  await app.send();
+  await app.sendSubmissions();
 
-  await expect(app.findText('Code not recognised')).toBeVisible();
+  await expect(app.findByText('Code not recognised')).toBeVisible();
 });
 
 test('visiting every screen makes no request (acceptance check 8)', async ({ app, context }) => {
@@ -51,7 +51,7 @@ test('visiting every screen makes no request (acceptance check 8)', async ({ app
   await app.openTab('Measures');
   for (const measureId of ['plan_your_day', 'workload_talk', 'evening_breathing', 'eye_break']) {
     await app.openMeasure(measureId);
-    await app.find('Why it helps', 'heading').waitFor();
+    await app.findByRole('Why it helps', 'heading').waitFor();
     await app.goBack();
     await app.goBack();
   }
@@ -71,7 +71,7 @@ test('visiting every screen makes no request (acceptance check 8)', async ({ app
   await app.goBack();
   await app.press('Delete all data');
   await app.page.getByRole('dialog').getByRole('button', { name: 'Delete all data' }).click();
-  await app.find('Get started').waitFor();
+  await app.findByRole('Get started').waitFor();
 
   // The preview itself loads its page and bundle, which a phone has installed.
   const bundlePrefixes = [`${PREVIEW_URL}/?scenario=`, `${PREVIEW_URL}/assets/`];

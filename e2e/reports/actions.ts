@@ -9,6 +9,8 @@ import { SERVER_PORT } from '../support/environment';
 
 export type Role = keyof typeof demo.logins;
 
+export const VALID_PASSWORD = 'compass meadow tide';
+
 const MAIL_DIRECTORY = path.join(__dirname, `../../build/e2e-${SERVER_PORT}/server/mail`);
 
 export function createUniqueEmail(): string {
@@ -28,7 +30,7 @@ export async function signIn(page: Page, role: Role): Promise<void> {
   await submitSignIn(page, email, password);
 }
 
-/** Has the operator add a user without a membership, then opens the link that the user got. */
+/** Creates a user without a membership in the admin site, then opens the emailed invitation link. */
 export async function openInvitationLink(page: Page): Promise<void> {
   const email = createUniqueEmail();
   await signIn(page, 'operator');

@@ -2,7 +2,8 @@ import { expect, test } from '@playwright/test';
 
 import demo from '../../dev/server/demo.json';
 import { SERVER_URL } from '../support/environment';
-import { openInvitationLink, signIn, submitNewPassword } from './actions';
+import { openInvitationLink, signIn, submitNewPassword, VALID_PASSWORD } from './actions';
+import { SUPPRESSED_TEAM_NAME } from './states';
 
 test.use({ baseURL: SERVER_URL });
 
@@ -13,7 +14,7 @@ test('a coordinator creates the reports of a closed survey and reads one', async
 
   await page.getByRole('button', { name: 'Create reports' }).click();
   await expect(page.getByRole('status')).toContainText('its submissions are deleted');
-  await expect(page.getByRole('row', { name: /Legal/ })).toContainText('Fewer than 5');
+  await expect(page.getByRole('row', { name: SUPPRESSED_TEAM_NAME })).toContainText('Fewer than 5');
 
   await page.getByRole('link', { name: demo.teamName }).click();
   await expect(page.getByText(`${closedText} · 14 submissions`)).toBeVisible();
@@ -28,7 +29,7 @@ test('a coordinator creates the reports of a closed survey and reads one', async
 test('an invited user sets a password and is signed in', async ({ page }) => {
   await openInvitationLink(page);
 
-  await submitNewPassword(page, 'compass meadow tide');
+  await submitNewPassword(page, VALID_PASSWORD);
 
   await expect(page.getByRole('status')).toHaveText('Your password is set.');
   await expect(page.getByRole('button', { name: 'Sign out' })).toBeVisible();

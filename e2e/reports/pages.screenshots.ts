@@ -1,10 +1,10 @@
 import { test } from '@playwright/test';
 
 import { SERVER_URL } from '../support/environment';
-import { saveScreenshot } from '../support/screenshots';
-import { DESKTOP_VIEWPORT, openState, PAGE_STATES, VARIANTS } from './states';
+import { savePdf, saveScreenshot } from '../support/screenshots';
+import { DESKTOP_VIEWPORT, PHONE_VIEWPORT } from '../support/viewports';
+import { openState, PAGE_STATES, VARIANTS } from './states';
 
-const PHONE_VIEWPORT = { width: 390, height: 844 };
 const PRINTABLE_STATES = ['invitation', 'overview', 'team-report', 'research-aggregate'];
 
 for (const variant of VARIANTS) {
@@ -18,7 +18,7 @@ for (const variant of VARIANTS) {
         await page.mouse.move(0, 0);
         await saveScreenshot(page, name);
         if (PRINTABLE_STATES.includes(state.name)) {
-          await page.pdf({ path: `build/screenshots/${name}.pdf`, preferCSSPageSize: true });
+          await savePdf(page, name);
         }
 
         await page.setViewportSize(PHONE_VIEWPORT);

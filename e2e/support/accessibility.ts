@@ -15,7 +15,7 @@ interface FontScaleLimit {
   maxScale: number;
 }
 
-/** Doubles font size and line height of all text that no limit names. Call it once per state. */
+/** Doubles font size and line height, or applies a matching entry of `limits`. Not idempotent. */
 export async function doubleTextSize(page: Page, limits: FontScaleLimit[] = []): Promise<void> {
   await page.evaluate(scaleLimits => {
     const elements = [...document.body.querySelectorAll<HTMLElement>('*')];
@@ -56,7 +56,7 @@ export async function expectNothingClipped(page: Page): Promise<void> {
         rect[axis.start] < bounds[axis.start] - TOLERANCE ||
         rect[axis.end] > bounds[axis.end] + TOLERANCE;
       if (!element.parentElement) {
-        // The page itself may scroll down, but not sideways.
+        // The page itself may scroll vertically, but not horizontally.
         return axis.start === 'left' && exceedsBounds;
       }
       return (
@@ -64,7 +64,7 @@ export async function expectNothingClipped(page: Page): Promise<void> {
       );
     }
 
-    // Measured by word: the space at the end of a full line hangs outside its box, unseen.
+    // Measured by word: the trailing space of a wrapped line overflows its box invisibly.
     function hasClippedWord(node: Node): boolean {
       return [...node.textContent!.matchAll(/\S+/g)].some(({ 0: word, index }) => {
         const range = document.createRange();
@@ -80,8 +80,8 @@ export async function expectNothingClipped(page: Page): Promise<void> {
     for (let node = walker.nextNode(); node; node = walker.nextNode()) {
       const parent = node.parentElement!;
       // Text for screen readers only is clipped to one pixel on purpose.
-      const isShown = parent.checkVisibility() && parent.getBoundingClientRect().width > 1;
-      if (isShown && hasClippedWord(node)) {
+      const isVisible = parent.checkVisibility() && parent.getBoundingClientRect().width > 1;
+      if (isVisible && hasClippedWord(node)) {
         texts.push(node.textContent!.trim().slice(0, 80));
       }
     }

@@ -1,8 +1,8 @@
 import type { ScenarioName } from '../../../dev/scenarios/scenarios';
 import type { AppPage } from '../AppPage';
 
-/** One screen in one state: the data it starts from, and the steps that reach it. */
+/** One screen in one state: its initial data, and the steps to run after launch. */
 export interface AppState {
   scenario: ScenarioName;
-  reach?(app: AppPage): Promise<unknown>;
+  runSteps?(app: AppPage): Promise<unknown>;
 }

@@ -1,11 +1,5 @@
-import type { Fault } from '../../../dev/browser/faults';
 import type { AppPage } from '../AppPage';
 import type { AppState } from './AppState';
-
-async function relaunchWithFault(app: AppPage, fault: Fault): Promise<void> {
-  await app.setFault(fault);
-  await app.page.reload();
-}
 
 async function typeUnsavedReflection(app: AppPage): Promise<void> {
   await app.openBlock('work_content');
@@ -18,7 +12,7 @@ async function typeUnsavedReflection(app: AppPage): Promise<void> {
 export const ANALYSIS_STATES: Record<string, AppState> = {
   welcome: {
     scenario: 'freshInstall',
-    reach: app => app.press(app.t('jobContext.office'), 'radio'),
+    runSteps: app => app.press(app.t('jobContext.office'), 'radio'),
   },
   'analysis-not-started': { scenario: 'notStarted' },
   'analysis-in-progress': { scenario: 'halfAnswered' },
@@ -26,22 +20,22 @@ export const ANALYSIS_STATES: Record<string, AppState> = {
   'analysis-completed': { scenario: 'completed' },
   'analysis-discard': {
     scenario: 'halfAnswered',
-    reach: app => app.press(app.t('analysis.startNew')),
+    runSteps: app => app.press(app.t('analysis.startNew')),
   },
   'questionnaire-unanswered': {
     scenario: 'notStarted',
-    reach: app => app.openBlock('work_content'),
+    runSteps: app => app.openBlock('work_content'),
   },
   'questionnaire-answered': {
     scenario: 'halfAnswered',
-    async reach(app) {
+    async runSteps(app) {
       await app.openBlock('work_organization');
       await app.press(app.t('questionnaire.options.4'), 'radio');
     },
   },
   'questionnaire-write-failed': {
     scenario: 'halfAnswered',
-    async reach(app) {
+    async runSteps(app) {
       await app.openBlock('work_organization');
       await app.setFault('databaseWrite');
       await app.press(app.t('questionnaire.options.4'), 'radio');
@@ -49,29 +43,29 @@ export const ANALYSIS_STATES: Record<string, AppState> = {
   },
   'feedback-development': {
     scenario: 'completed',
-    reach: app => app.openBlock('work_organization'),
+    runSteps: app => app.openBlock('work_organization'),
   },
-  'feedback-buffer': { scenario: 'halfAnswered', reach: app => app.openBlock('work_content') },
-  'feedback-neutral': { scenario: 'neutralBlock', reach: app => app.openBlock('work_content') },
-  'feedback-not-saved': { scenario: 'halfAnswered', reach: typeUnsavedReflection },
+  'feedback-buffer': { scenario: 'halfAnswered', runSteps: app => app.openBlock('work_content') },
+  'feedback-neutral': { scenario: 'neutralBlock', runSteps: app => app.openBlock('work_content') },
+  'feedback-not-saved': { scenario: 'halfAnswered', runSteps: typeUnsavedReflection },
   'feedback-leave': {
     scenario: 'halfAnswered',
-    async reach(app) {
+    async runSteps(app) {
       await typeUnsavedReflection(app);
       await app.press(app.t('feedback.backToOverview'));
     },
   },
   'failure-database': {
     scenario: 'completed',
-    reach: app => relaunchWithFault(app, 'databaseOpen'),
+    runSteps: app => app.reloadWithFault('databaseOpen'),
   },
   'failure-newer-schema': {
     scenario: 'completed',
-    reach: app => relaunchWithFault(app, 'newerSchema'),
+    runSteps: app => app.reloadWithFault('newerSchema'),
   },
   'failure-screen': {
     scenario: 'completed',
-    async reach(app) {
+    async runSteps(app) {
       await app.setFault('databaseRead');
       await app.openBlock('work_content');
     },

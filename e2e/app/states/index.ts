@@ -7,7 +7,7 @@ import { MEASURES_STATES } from './measures';
 import { RESULTS_STATES } from './results';
 import { SHARE_STATES } from './share';
 
-/** Every screen and state. Screenshots and the accessibility tests both run through this list. */
+/** Every screen and state. Screenshots and the accessibility tests both iterate over it. */
 export const APP_STATES: Record<string, AppState> = {
   ...ANALYSIS_STATES,
   ...RESULTS_STATES,
@@ -16,13 +16,13 @@ export const APP_STATES: Record<string, AppState> = {
   ...INFO_STATES,
 };
 
-export async function showState(
+export async function openState(
   app: AppPage,
-  { scenario, reach }: AppState,
+  { scenario, runSteps }: AppState,
   launchOptions?: Parameters<AppPage['launch']>[1],
 ): Promise<void> {
   await app.launch(scenario, launchOptions);
-  await reach?.(app);
+  await runSteps?.(app);
   await app.page.getByRole('heading').first().waitFor();
   await app.page.evaluate(() => document.fonts.ready);
   // JavaScript drives the preview's animations, so the browser has no event for their end.

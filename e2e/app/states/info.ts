@@ -3,11 +3,11 @@ import type { AppPage } from '../AppPage';
 import type { AppState } from './AppState';
 
 function createRowState(getRowName: (app: AppPage) => string): AppState {
-  return { scenario: 'yearOfHistory', reach: app => app.openInfoRow(getRowName(app)) };
+  return { scenario: 'yearOfHistory', runSteps: app => app.openInfoRow(getRowName(app)) };
 }
 
 export const INFO_STATES: Record<string, AppState> = {
-  info: { scenario: 'yearOfHistory', reach: app => app.openTab('Info') },
+  info: { scenario: 'yearOfHistory', runSteps: app => app.openTab('Info') },
   'info-delete-all': createRowState(app => app.t('deleteAll.action')),
   'work-areas': createRowState(app => app.t('workAreas.title')),
   article: createRowState(app => getById(app.content.articles, 'recovery').title),
@@ -16,7 +16,7 @@ export const INFO_STATES: Record<string, AppState> = {
   settings: createRowState(app => app.t('settings.title')),
   licenses: {
     scenario: 'notStarted',
-    async reach(app) {
+    async runSteps(app) {
       await app.openInfoRow(app.t('settings.title'));
       await app.press(app.t('licenses.title'));
     },

@@ -18,28 +18,31 @@ async function playClip(app: AppPage, measureId: string): Promise<void> {
 
 async function pauseAfterLoading(app: AppPage, measureId: string): Promise<void> {
   await playClip(app, measureId);
-  await app.findText(/^0:1[6-9]$/).waitFor();
+  await app.findByText(/^0:1[6-9]$/).waitFor();
   await app.press(new RegExp(`^${app.t('player.pause')}$`));
 }
 
 export const MEASURES_STATES: Record<string, AppState> = {
-  'measures-empty': { scenario: 'halfAnswered', reach: openMeasures },
-  measures: { scenario: 'completed', reach: openMeasures },
-  'measures-no-development': { scenario: 'noDevelopmentField', reach: openMeasures },
-  'measures-favorites': { scenario: 'completed', reach: filterFavorites },
-  'measures-no-favorites': { scenario: 'noBufferZone', reach: filterFavorites },
+  'measures-empty': { scenario: 'halfAnswered', runSteps: openMeasures },
+  measures: { scenario: 'completed', runSteps: openMeasures },
+  'measures-no-development': { scenario: 'noDevelopmentField', runSteps: openMeasures },
+  'measures-favorites': { scenario: 'completed', runSteps: filterFavorites },
+  'measures-no-favorites': { scenario: 'noBufferZone', runSteps: filterFavorites },
   'measures-no-match': {
     scenario: 'completed',
-    async reach(app) {
+    async runSteps(app) {
       await filterFavorites(app);
       await app.press(app.t('measureType.guide'), 'radio');
     },
   },
-  'measure-guide': { scenario: 'completed', reach: app => app.openMeasure('workload_talk') },
-  'measure-programme': { scenario: 'completed', reach: app => app.openMeasure('quieter_evenings') },
+  'measure-guide': { scenario: 'completed', runSteps: app => app.openMeasure('workload_talk') },
+  'measure-programme': {
+    scenario: 'completed',
+    runSteps: app => app.openMeasure('quieter_evenings'),
+  },
   'measure-checklist': {
     scenario: 'completed',
-    async reach(app) {
+    async runSteps(app) {
       await app.openMeasure('plan_your_day');
       await app.page.getByRole('checkbox').nth(0).click();
       await app.page.getByRole('checkbox').nth(1).click();
@@ -47,46 +50,45 @@ export const MEASURES_STATES: Record<string, AppState> = {
   },
   'measure-audio-idle': {
     scenario: 'completed',
-    reach: app => app.openMeasure('evening_breathing'),
+    runSteps: app => app.openMeasure('evening_breathing'),
   },
   'measure-audio': {
     scenario: 'completed',
-    reach: app => pauseAfterLoading(app, 'evening_breathing'),
+    runSteps: app => pauseAfterLoading(app, 'evening_breathing'),
   },
   'measure-video': {
     scenario: 'completed',
-    reach: app => pauseAfterLoading(app, 'shoulder_stretch'),
+    runSteps: app => pauseAfterLoading(app, 'shoulder_stretch'),
   },
   'measure-buffering': {
     scenario: 'completed',
-    async reach(app) {
+    async runSteps(app) {
       await app.page.route('**/media/*', () => {});
       await playClip(app, 'evening_breathing');
     },
   },
   'measure-ended': {
     scenario: 'completed',
-    async reach(app) {
+    async runSteps(app) {
       await playClip(app, 'eye_break');
       const slider = app.page.getByRole('slider');
       const { width } = (await slider.boundingBox())!;
       await slider.click({ position: { x: width - 1, y: 20 } });
-      await app.find(app.t('player.replay')).waitFor();
+      await app.findByRole(app.t('player.replay')).waitFor();
     },
   },
   'measure-offline': {
     scenario: 'completed',
-    async reach(app) {
+    async runSteps(app) {
       await app.page.route('**/media/*', route => route.abort());
       await playClip(app, 'evening_breathing');
-      await app.findText(app.t('player.failed')).waitFor();
+      await app.findByText(app.t('player.failed')).waitFor();
     },
   },
   'measure-no-server': {
     scenario: 'completed',
-    async reach(app) {
-      await app.setFault('noServer');
-      await app.page.reload();
+    async runSteps(app) {
+      await app.reloadWithFault('noServer');
       await app.openMeasure('evening_breathing');
     },
   },

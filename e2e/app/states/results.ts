@@ -7,7 +7,7 @@ function openResults(app: AppPage): Promise<void> {
 
 async function openPicker(app: AppPage): Promise<void> {
   await openResults(app);
-  await app.press(app.t('results.pickLabel', { date: '' }));
+  await app.openAssessmentPicker();
 }
 
 async function openCompare(app: AppPage): Promise<void> {
@@ -21,45 +21,50 @@ function openHistory(app: AppPage): Promise<void> {
 }
 
 export const RESULTS_STATES: Record<string, AppState> = {
-  'results-empty': { scenario: 'notStarted', reach: openResults },
-  results: { scenario: 'yearOfHistory', reach: openResults },
+  'results-empty': { scenario: 'notStarted', runSteps: openResults },
+  results: { scenario: 'yearOfHistory', runSteps: openResults },
   'results-demands': {
     scenario: 'completed',
-    async reach(app) {
+    async runSteps(app) {
       await openResults(app);
       await app.press(app.t('kind.demand.plural'), 'radio');
-      await app.find(app.t('results.allScales'), 'heading').evaluate(h => h.scrollIntoView());
+      await app
+        .findByRole(app.t('results.allScales'), 'heading')
+        .evaluate(heading => heading.scrollIntoView());
     },
   },
-  'results-no-development': { scenario: 'noDevelopmentField', reach: openResults },
-  'results-no-buffer': { scenario: 'noBufferZone', reach: openResults },
-  'results-all-neutral': { scenario: 'allNeutral', reach: openResults },
-  'results-picker': { scenario: 'yearOfHistory', reach: openPicker },
+  'results-no-development': { scenario: 'noDevelopmentField', runSteps: openResults },
+  'results-no-buffer': { scenario: 'noBufferZone', runSteps: openResults },
+  'results-all-neutral': { scenario: 'allNeutral', runSteps: openResults },
+  'results-picker': { scenario: 'yearOfHistory', runSteps: openPicker },
   'results-earlier': {
     scenario: 'yearOfHistory',
-    async reach(app) {
-      await openPicker(app);
-      await app.page.getByRole('dialog').getByRole('radio').nth(2).click();
+    async runSteps(app) {
+      await openResults(app);
+      await app.selectAssessment(2);
     },
   },
-  'scale-first-result': { scenario: 'completed', reach: app => app.openScale('incivility') },
-  'scale-trend-2': { scenario: 'twoOnOneDay', reach: app => app.openScale('autonomy') },
-  'scale-trend-4': { scenario: 'yearOfHistory', reach: app => app.openScale('time_pressure') },
-  'scale-trend-60': { scenario: 'fiveYearsOfHistory', reach: app => app.openScale('rest_breaks') },
-  compare: { scenario: 'yearOfHistory', reach: openCompare },
-  'compare-same-day': { scenario: 'twoOnOneDay', reach: openCompare },
+  'scale-first-result': { scenario: 'completed', runSteps: app => app.openScale('incivility') },
+  'scale-trend-2': { scenario: 'twoOnOneDay', runSteps: app => app.openScale('autonomy') },
+  'scale-trend-4': { scenario: 'yearOfHistory', runSteps: app => app.openScale('time_pressure') },
+  'scale-trend-60': {
+    scenario: 'fiveYearsOfHistory',
+    runSteps: app => app.openScale('rest_breaks'),
+  },
+  compare: { scenario: 'yearOfHistory', runSteps: openCompare },
+  'compare-same-day': { scenario: 'twoOnOneDay', runSteps: openCompare },
   'compare-picker': {
     scenario: 'fiveYearsOfHistory',
-    async reach(app) {
+    async runSteps(app) {
       await openCompare(app);
       await app.press(app.t('compare.earlier.label'));
     },
   },
-  history: { scenario: 'yearOfHistory', reach: openHistory },
-  'history-empty': { scenario: 'notStarted', reach: openHistory },
+  history: { scenario: 'yearOfHistory', runSteps: openHistory },
+  'history-empty': { scenario: 'notStarted', runSteps: openHistory },
   'history-delete': {
     scenario: 'yearOfHistory',
-    async reach(app) {
+    async runSteps(app) {
       await openHistory(app);
       await app.press(new RegExp(app.t('history.deleteLabel', { date: '.*' })));
     },
