@@ -12,10 +12,10 @@ import { sendJson } from './sendJson';
 export const SLOW_DELAY_MS = 1_000;
 
 type NetworkMode = 'normal' | 'slow' | 'hang' | 'dropConnection';
-export type IntakeMode = NetworkMode | 'storeThenDrop' | { status: number; body: string };
-export type MediaMode = NetworkMode | 'notFound';
+type IntakeMode = NetworkMode | 'storeThenDrop' | { status: number; body: string };
+type MediaMode = NetworkMode | 'notFound';
 
-export interface RecordedRequest {
+interface RecordedRequest {
   method: string;
   path: string;
   headers: IncomingHttpHeaders;
@@ -66,13 +66,7 @@ export async function startStubServer(): Promise<StubServer> {
 
   function routeRequest(request: RecordedRequest, response: ServerResponse): void {
     requests.push(request);
-    response.setHeader('Access-Control-Allow-Origin', '*');
-    response.setHeader('Access-Control-Allow-Headers', '*');
-    response.setHeader('Access-Control-Expose-Headers', '*');
-
-    if (request.method === 'OPTIONS') {
-      response.writeHead(204).end();
-    } else if (request.method === 'POST' && request.path === '/submissions') {
+    if (request.method === 'POST' && request.path === '/submissions') {
       handleSubmission(request, response);
     } else if (request.path.startsWith('/media/')) {
       handleMediaRequest(request, response);
