@@ -2,7 +2,11 @@ import type { Database as SqlJsConnection } from 'sql.js';
 
 import type { Database, SqlValue } from '../src/services/database/Database';
 
-function runQuery<Row>(connection: SqlJsConnection, sql: string, parameters: SqlValue[]): Row[] {
+export function runQuery<Row>(
+  connection: SqlJsConnection,
+  sql: string,
+  parameters: SqlValue[],
+): Row[] {
   return connection
     .exec(sql, parameters)
     .flatMap(({ columns, values }) =>

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { SCENARIOS } from '../scenarios/scenarios';
 import { FAULT_STORAGE_KEY, FAULTS, getFault } from './faults';
 
-function toWords(camelCaseName: string): string {
+function splitCamelCase(camelCaseName: string): string {
   return camelCaseName.replace(/[A-Z]/g, letter => ` ${letter.toLowerCase()}`);
 }
 
@@ -13,7 +13,7 @@ export function PreviewControls(): ReactElement {
       <h2>Load a scenario</h2>
       {Object.keys(SCENARIOS).map(name => (
         <a key={name} href={`?scenario=${name}`}>
-          {toWords(name)}
+          {splitCamelCase(name)}
         </a>
       ))}
       <h2>Simulate a fault</h2>
@@ -24,7 +24,7 @@ export function PreviewControls(): ReactElement {
       >
         {FAULTS.map(fault => (
           <option key={fault} value={fault}>
-            {toWords(fault)}
+            {splitCamelCase(fault)}
           </option>
         ))}
       </select>

@@ -1,7 +1,7 @@
 import axios from 'axios';
 
-import { createIntakeClient } from '../../src/services/api/intakeClient';
-import type { Dependencies, Server } from '../../src/services/dependencies';
+import type { Dependencies } from '../../src/services/dependencies';
+import { createLocalServer } from '../localServer';
 import { openBrowserDatabase } from './browserDatabase';
 import { CssLinearGradient } from './CssLinearGradient';
 import { getFault } from './faults';
@@ -13,16 +13,9 @@ axios.defaults.adapter = 'fetch';
 // Selects the layout for large text. A browser has no font scale, so the tests enlarge the text.
 const fontScale = Number(new URLSearchParams(location.search).get('fontScale') ?? 1);
 
-const localServer: Server = {
-  intakeClient: createIntakeClient({ baseUrl: location.origin }),
-  mediaBaseUrl: `${location.origin}/media`,
-  operatorName: 'Demo Operator',
-  privacyPolicyUrl: location.origin,
-};
-
 export const browserDependencies: Dependencies = {
   openDatabase: openBrowserDatabase,
-  server: getFault() === 'noServer' ? null : localServer,
+  server: getFault() === 'noServer' ? null : createLocalServer(location.origin),
   networkMonitor: { isConnected: async () => navigator.onLine },
   haptics: { playSelection() {} },
   clock: { now: () => new Date() },

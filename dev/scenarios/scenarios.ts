@@ -4,8 +4,8 @@ import { addFavorite } from '../../src/services/database/favorites';
 import { savePreferences } from '../../src/services/database/preferences';
 import { prepareDatabase } from '../../src/services/database/prepareDatabase';
 import { saveReflection } from '../../src/services/database/reflections';
-import type { Content } from '../../src/utils/content';
-import { createCompletedAssessment, createOpenAssessment, type Means } from './seed';
+import type { Content, ScaleKind } from '../../src/utils/content';
+import { createCompletedAssessment, createOpenAssessment, DEFAULT_MEAN, type Means } from './seed';
 
 const MS_PER_DAY = 86_400_000;
 
@@ -33,13 +33,10 @@ const MIXED_MEANS: Means = {
 type Seeder = (database: Database, content: Content) => Promise<unknown>;
 
 function seedOpen(responseCount: number, means = MIXED_MEANS): Seeder {
-  return (database, content) => {
-    const items = content.blocks.flatMap(block => block.items).slice(0, responseCount);
-    return createOpenAssessment(database, content, { items, means });
-  };
+  return (database, content) => createOpenAssessment(database, content, { responseCount, means });
 }
 
-function seedCompleted(getMean: (kind: 'resource' | 'demand') => number): Seeder {
+function seedCompleted(getMean: (kind: ScaleKind) => number): Seeder {
   return (database, content) => {
     const means = Object.fromEntries(content.scales.map(({ id, kind }) => [id, getMean(kind)]));
     return createCompletedAssessment(database, content, { means });
@@ -52,7 +49,7 @@ function createEarlierMeans({ scales }: Content, age: number): Means {
     scales.map(({ id }, index) => {
       const drift =
         0.6 * (Math.sin(index) - Math.sin(index + age * 0.9)) + 0.3 * Math.sin(index * age);
-      const mean = Math.round(((MIXED_MEANS[id] ?? 3) + drift) * 4) / 4;
+      const mean = Math.round(((MIXED_MEANS[id] ?? DEFAULT_MEAN) + drift) * 4) / 4;
       return [id, Math.min(Math.max(mean, 1), 5)];
     }),
   );

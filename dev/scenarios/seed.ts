@@ -2,17 +2,19 @@ import { completeAssessment, startAssessment } from '../../src/services/database
 import type { Database } from '../../src/services/database/Database';
 import { saveResponse } from '../../src/services/database/responses';
 import type { Responses, ResponseValue } from '../../src/utils/assessment';
-import type { Content, Item } from '../../src/utils/content';
+import type { Content } from '../../src/utils/content';
 import { scoreScales } from '../../src/utils/scoring';
 
-/** Means by scale ID, in steps of 0.25. Any other scale gets 3. */
+export const DEFAULT_MEAN = 3;
+
+/** Means by scale ID, in steps of 0.25. Any other scale gets DEFAULT_MEAN. */
 export type Means = Partial<Record<string, number>>;
 
 /** Returns responses to every item that score to `means`. */
 export function createResponses({ scales }: Content, means: Means): Responses {
   return Object.fromEntries(
     scales.flatMap(({ id, items }) => {
-      const sum = (means[id] ?? 3) * items.length;
+      const sum = (means[id] ?? DEFAULT_MEAN) * items.length;
       return items.map((item, index) => {
         const score = Math.floor((sum + index) / items.length);
         return [item.id, (item.reversed ? 6 - score : score) as ResponseValue];
@@ -26,16 +28,21 @@ interface AssessmentOptions {
   date?: Date;
 }
 
-/** Starts an assessment, answers `items` and returns its ID. */
+interface OpenAssessmentOptions extends AssessmentOptions {
+  /** Defaults to the number of all items. */
+  responseCount?: number;
+}
+
+/** Starts an assessment, saves its first `responseCount` responses and returns its ID. */
 export async function createOpenAssessment(
   database: Database,
   content: Content,
-  { items, means = {}, date = new Date() }: AssessmentOptions & { items: Item[] },
+  { responseCount, means = {}, date = new Date() }: OpenAssessmentOptions,
 ): Promise<string> {
   const id = await startAssessment(database, null, date);
   const responses = createResponses(content, means);
-  for (const item of items) {
-    await saveResponse(database, id, { itemId: item.id, value: responses[item.id] ?? 3 }, date);
+  for (const item of content.blocks.flatMap(block => block.items).slice(0, responseCount)) {
+    await saveResponse(database, id, { itemId: item.id, value: responses[item.id]! }, date);
   }
   return id;
 }
@@ -45,8 +52,7 @@ export async function createCompletedAssessment(
   content: Content,
   { means = {}, date = new Date() }: AssessmentOptions = {},
 ): Promise<string> {
-  const items = content.blocks.flatMap(block => block.items);
-  const id = await createOpenAssessment(database, content, { items, means, date });
+  const id = await createOpenAssessment(database, content, { means, date });
   const scores = scoreScales(content.scales, createResponses(content, means));
   await completeAssessment(database, id, scores, date);
   return id;

@@ -1,4 +1,4 @@
-# The server's development environment. A variable that is already exported wins.
+# The server's development environment. A variable that is already exported takes precedence.
 # shellcheck shell=bash
 
 repository_root=$(cd "$(dirname "${BASH_SOURCE[0]}")/../.." && pwd)

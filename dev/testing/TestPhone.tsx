@@ -3,16 +3,14 @@ import { useImperativeHandle, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { App } from '../../src/App';
-import { createIntakeClient } from '../../src/services/api/intakeClient';
 import type { Database } from '../../src/services/database/Database';
 import { savePreferences } from '../../src/services/database/preferences';
 import type { Dependencies, MediaViewProps } from '../../src/services/dependencies';
 import { FixedSafeArea } from '../FixedSafeArea';
+import { createLocalServer } from '../localServer';
 import { createCompletedAssessment, createOpenAssessment, type Means } from '../scenarios/seed';
 import { content } from './content';
 import { createTestDatabase, injectWriteFailures } from './testDatabase';
-
-const ALL_ITEMS = content.blocks.flatMap(block => block.items);
 
 /** The whole app on real SQLite, with controllable fakes for everything native. */
 export class TestPhone {
@@ -49,8 +47,7 @@ export class TestPhone {
   }
 
   seedOpen(responseCount: number, means?: Means): Promise<string> {
-    const items = ALL_ITEMS.slice(0, responseCount);
-    return createOpenAssessment(this.database, content, { items, means, date: this.now });
+    return createOpenAssessment(this.database, content, { responseCount, means, date: this.now });
   }
 
   seedCompleted(means?: Means, date = this.now): Promise<string> {
@@ -70,7 +67,7 @@ export class TestPhone {
     await screen.findAllByRole('heading');
   }
 
-  /** Drops everything but the database. */
+  /** Remounts the app, which discards its in-memory state and keeps the database. */
   async restart(): Promise<void> {
     screen.unmount();
     await this.launch();
@@ -100,15 +97,7 @@ export class TestPhone {
     }
     return {
       openDatabase: () => this.openDatabase(),
-      server:
-        serverUrl === null
-          ? null
-          : {
-              intakeClient: createIntakeClient({ baseUrl: serverUrl }),
-              mediaBaseUrl: `${serverUrl}/media`,
-              operatorName: 'Test Operator',
-              privacyPolicyUrl: `${serverUrl}/privacy`,
-            },
+      server: serverUrl === null ? null : createLocalServer(serverUrl),
       networkMonitor: { isConnected: async () => this.isConnected },
       haptics: this.haptics,
       clock: { now: () => this.now },

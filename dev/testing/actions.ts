@@ -5,12 +5,12 @@ import type { Responses } from '../../src/utils/assessment';
 import { getById, type Item } from '../../src/utils/content';
 import { content } from './content';
 
-type Name = string | RegExp;
+type TextMatch = string | RegExp;
 
 const FLUSH_TASK_COUNT = 8;
 
 /**
- * Lets queued writes, and the reads and renders that follow them, finish. The database answers in
+ * Lets queued writes, and the reads and renders that follow them, finish. The database resolves in
  * microtasks and the query client notifies in one task each, so this is independent of CPU speed.
  */
 export async function flushUpdates(): Promise<void> {
@@ -20,18 +20,18 @@ export async function flushUpdates(): Promise<void> {
 }
 
 /** Waits until the control is enabled, presses it, and waits for the immediate effects. */
-export async function press(name: Name, role = 'button'): Promise<void> {
+export async function press(name: TextMatch, role = 'button'): Promise<void> {
   fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
   await flushUpdates();
 }
 
-export async function typeText(label: Name, text: string): Promise<void> {
+export async function typeText(label: TextMatch, text: string): Promise<void> {
   fireEvent.changeText(await screen.findByLabelText(label), text);
   await flushUpdates();
 }
 
 /** Presses a button of the open sheet, which may share its name with one on the screen. */
-export async function pressInSheet(title: string, name: Name, role = 'button'): Promise<void> {
+export async function pressInSheet(title: string, name: TextMatch, role = 'button'): Promise<void> {
   const [sheet] = await screen.findAllByLabelText(title);
   fireEvent.press(within(sheet!).getByRole(role, { name }));
   await flushUpdates();

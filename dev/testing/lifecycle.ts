@@ -1,22 +1,12 @@
-import type { IntakeClient } from '../../src/services/api/intakeClient';
 import type { Database } from '../../src/services/database/Database';
 import { readResponses } from '../../src/services/database/responses';
 import { joinScales, listScores } from '../../src/services/database/scaleScores';
 import { listSubmissions } from '../../src/services/database/submissions';
-import type { SharingDependencies } from '../../src/services/sharing';
 import { scoreScales } from '../../src/utils/scoring';
 import { content } from './content';
 
-export function createSharingDependencies(submit: IntakeClient['submit']): SharingDependencies {
-  return {
-    server: { intakeClient: { submit }, mediaBaseUrl: '', operatorName: '', privacyPolicyUrl: '' },
-    networkMonitor: { isConnected: async () => true },
-    clock: { now: () => new Date() },
-  };
-}
-
-/** Checks the rules that hold for the stored assessments at every moment. */
-export async function expectLifecycleRules(database: Database): Promise<void> {
+/** Asserts what must hold for the stored assessments after every transaction. */
+export async function expectLifecycleInvariants(database: Database): Promise<void> {
   const assessments = await database.query<{ id: string; status: string }>(
     'SELECT id, status FROM assessments',
   );

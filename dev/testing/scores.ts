@@ -1,10 +1,10 @@
 import { createScaleScore, type ScaleScore } from '../../src/utils/scoring';
-import type { Means } from '../scenarios/seed';
+import { DEFAULT_MEAN, type Means } from '../scenarios/seed';
 import { content } from './content';
 
-/** Returns a score for every scale. A scale that `means` does not name gets 3. */
+/** Returns a score for every scale. */
 export function createScores(means: Means = {}): ScaleScore[] {
-  return content.scales.map(scale => createScaleScore(scale, means[scale.id] ?? 3));
+  return content.scales.map(scale => createScaleScore(scale, means[scale.id] ?? DEFAULT_MEAN));
 }
 
 export function getScaleIds(scores: Pick<ScaleScore, 'scale'>[]): string[] {

@@ -29,8 +29,7 @@ export async function consentToCompany(teamCode = demo.teamCode): Promise<void> 
   await typeText('Team code', teamCode);
 }
 
-/** Presses Send and waits for `expectedText`. */
-export async function sendUntil(expectedText: string | RegExp): Promise<void> {
+export async function sendAndWaitForText(expectedText: string | RegExp): Promise<void> {
   await press('Send');
   await screen.findAllByText(expectedText);
 }

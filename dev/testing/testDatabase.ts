@@ -10,11 +10,18 @@ export async function openConnection(fileBytes?: Uint8Array): Promise<SqlJsConne
   return new sqlJs.Database(fileBytes);
 }
 
-/** Returns a new, migrated in-memory database. */
-export async function createTestDatabase(): Promise<Database> {
-  const database = createSqlJsDatabase(await openConnection());
+/** Opens and migrates an in-memory database, as a launch does. Without `fileBytes` it is empty. */
+export async function openMigratedDatabase(
+  fileBytes?: Uint8Array,
+): Promise<{ connection: SqlJsConnection; database: Database }> {
+  const connection = await openConnection(fileBytes);
+  const database = createSqlJsDatabase(connection);
   await prepareDatabase(database);
-  return database;
+  return { connection, database };
+}
+
+export async function createTestDatabase(): Promise<Database> {
+  return (await openMigratedDatabase()).database;
 }
 
 /** Appends a statement that fails inside the transaction, after the others have run. */

@@ -1,29 +1,28 @@
 import fc from 'fast-check';
 import { nanoid } from 'nanoid';
 
-import { createSqlJsDatabase, exportDatabaseFile } from '../../dev/sqlJsDatabase';
-import { content } from '../../dev/testing/content';
-import { createSharingDependencies, expectLifecycleRules } from '../../dev/testing/lifecycle';
+import { exportDatabaseFile } from '../../dev/sqlJsDatabase';
+import { ALL_ITEMS, content } from '../../dev/testing/content';
+import { expectLifecycleInvariants } from '../../dev/testing/lifecycle';
 import { createTestCompanyPayload } from '../../dev/testing/payloads';
-import { openConnection } from '../../dev/testing/testDatabase';
+import { createSharingDependencies } from '../../dev/testing/sharingDependencies';
+import { openMigratedDatabase } from '../../dev/testing/testDatabase';
 import { RESPONSE_VALUES } from '../utils/assessment';
 import { canConsent, type CompanyPayload } from '../utils/submission';
 import type { IntakeOutcome } from './api/intakeClient';
 import { deleteAssessment, listHistory } from './database/assessments';
 import type { Database } from './database/Database';
-import { prepareDatabase } from './database/prepareDatabase';
 import { saveResponse } from './database/responses';
 import { listSubmissions } from './database/submissions';
 import { completeIfAnswered, ensureOpenAssessment } from './lifecycle';
 import { sendSubmissions, stopSubmission } from './sharing';
 
 const NOW = new Date(2027, 0, 10);
-const ITEMS = content.blocks.flatMap(block => block.items);
 const RUN_OPTIONS = { seed: 20270110, numRuns: 25 };
 
 const actionArbitrary = fc.record({
   type: fc.constantFrom('answer', 'complete', 'share', 'stop', 'discard', 'delete', 'restart'),
-  itemCount: fc.oneof(fc.constant(ITEMS.length), fc.nat(ITEMS.length)),
+  itemCount: fc.oneof(fc.constant(ALL_ITEMS.length), fc.nat(ALL_ITEMS.length)),
   value: fc.constantFrom(...RESPONSE_VALUES),
   historyIndex: fc.nat(1),
   teamCode: fc.constantFrom('TEAMA', 'TEAMB'),
@@ -34,7 +33,7 @@ const actionsArbitrary = fc.array(actionArbitrary, { minLength: 40, maxLength: 8
 type Action = typeof actionArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
 
 /** Shares as the Share screen does. A request without a definite refusal counts as delivered. */
-async function share(
+async function shareAssessment(
   database: Database,
   assessmentId: string,
   { teamCode, outcome }: Action,
@@ -46,9 +45,11 @@ async function share(
     if (outcome === 'stored' || outcome === 'unreachable') {
       deliveredPayloads.push(payload);
     }
-    // The server confirms an ID that it holds before it checks the codes.
-    const isHeld = deliveredPayloads.some(held => held.submissionId === payload.submissionId);
-    return isHeld && outcome === 'unknown_code' ? 'stored' : outcome;
+    // The server confirms an ID that it has stored before it checks the codes.
+    const isStored = deliveredPayloads.some(
+      ({ submissionId }) => submissionId === payload.submissionId,
+    );
+    return isStored && outcome === 'unknown_code' ? 'stored' : outcome;
   });
   if (canConsent(submission)) {
     await sendSubmissions(database, dependencies, assessmentId, [payload]);
@@ -60,9 +61,7 @@ async function runActions(
   actions: Action[],
   afterAction?: (database: Database) => Promise<void>,
 ): Promise<CompanyPayload[]> {
-  let connection = await openConnection();
-  let database = createSqlJsDatabase(connection);
-  await prepareDatabase(database);
+  let { connection, database } = await openMigratedDatabase();
   const deliveredPayloads: CompanyPayload[] = [];
 
   for (const action of actions) {
@@ -73,19 +72,17 @@ async function runActions(
       NOW,
     );
     if (action.type === 'answer') {
-      for (const item of ITEMS.slice(0, action.itemCount)) {
+      for (const item of ALL_ITEMS.slice(0, action.itemCount)) {
         await saveResponse(database, openId, { itemId: item.id, value: action.value }, NOW);
       }
     } else if (action.type === 'complete') {
       await completeIfAnswered(database, content, openId, NOW);
     } else if (action.type === 'restart') {
-      connection = await openConnection(exportDatabaseFile(connection));
-      database = createSqlJsDatabase(connection);
-      await prepareDatabase(database);
+      ({ connection, database } = await openMigratedDatabase(exportDatabaseFile(connection)));
     } else if (entry && action.type === 'delete') {
       await deleteAssessment(database, entry.id);
     } else if (entry && action.type === 'share') {
-      await share(database, entry.id, action, deliveredPayloads);
+      await shareAssessment(database, entry.id, action, deliveredPayloads);
     } else if (entry && action.type === 'stop') {
       for (const { payload } of await listSubmissions(database, entry.id)) {
         await stopSubmission(database, payload, NOW);
@@ -96,9 +93,9 @@ async function runActions(
   return deliveredPayloads;
 }
 
-it('keeps the lifecycle rules through any sequence of actions', async () => {
+it('keeps the lifecycle invariants through any sequence of actions', async () => {
   const property = fc.asyncProperty(actionsArbitrary, async actions => {
-    await runActions(actions, expectLifecycleRules);
+    await runActions(actions, expectLifecycleInvariants);
   });
 
   await fc.assert(property, RUN_OPTIONS);
@@ -110,8 +107,10 @@ it('delivers at most one submission per team code through any sequence of action
     const payloads = await runActions(actions);
     deliveryCount += payloads.length;
 
-    const deliveries = new Set(payloads.map(p => `${p.teamCode} ${p.submissionId}`));
-    expect(deliveries.size).toBe(new Set(payloads.map(p => p.teamCode)).size);
+    const deliveries = new Set(
+      payloads.map(({ teamCode, submissionId }) => `${teamCode} ${submissionId}`),
+    );
+    expect(deliveries.size).toBe(new Set(payloads.map(({ teamCode }) => teamCode)).size);
   });
 
   await fc.assert(property, RUN_OPTIONS);

@@ -1,9 +1,14 @@
 import { createResponses } from '../../dev/scenarios/seed';
-import { content } from '../../dev/testing/content';
-import { createSharingDependencies, expectLifecycleRules } from '../../dev/testing/lifecycle';
-import { createTestCompanyPayload } from '../../dev/testing/payloads';
 import { createSqlJsDatabase, exportDatabaseFile } from '../../dev/sqlJsDatabase';
-import { injectWriteFailures, openConnection } from '../../dev/testing/testDatabase';
+import { content } from '../../dev/testing/content';
+import { expectLifecycleInvariants } from '../../dev/testing/lifecycle';
+import { createTestCompanyPayload } from '../../dev/testing/payloads';
+import { createSharingDependencies } from '../../dev/testing/sharingDependencies';
+import {
+  injectWriteFailures,
+  openConnection,
+  openMigratedDatabase,
+} from '../../dev/testing/testDatabase';
 import type { Responses } from '../utils/assessment';
 import { findCurrentAssessment } from './database/assessments';
 import type { Database } from './database/Database';
@@ -50,8 +55,7 @@ async function restartAfterFailure(failingWriteNumber: number): Promise<{
   );
   await expect(runJourney(failingDatabase, confirmedResponses)).rejects.toThrow('simulated');
 
-  const database = createSqlJsDatabase(await openConnection(exportDatabaseFile(connection)));
-  await prepareDatabase(database);
+  const { database } = await openMigratedDatabase(exportDatabaseFile(connection));
   return { database, confirmedResponses };
 }
 
@@ -77,10 +81,10 @@ it('loses no confirmed response, whichever write fails', async () => {
   }
 });
 
-it('leaves no assessment half completed, whichever write fails', async () => {
+it('keeps the lifecycle invariants, whichever write fails', async () => {
   for (const writeNumber of WRITE_NUMBERS) {
     const { database } = await restartAfterFailure(writeNumber);
 
-    await expectLifecycleRules(database);
+    await expectLifecycleInvariants(database);
   }
 });

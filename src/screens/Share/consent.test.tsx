@@ -8,7 +8,7 @@ import {
   consentToResearch,
   createSharingPhone,
   openShare,
-  sendUntil,
+  sendAndWaitForText,
 } from '../../../dev/testing/sharing';
 import type { TestPhone } from '../../../dev/testing/TestPhone';
 import { getById } from '../../utils/content';
@@ -31,13 +31,16 @@ function listBodies(): CompanyPayload[] {
   return stub.requests.map(request => JSON.parse(request.body));
 }
 
-it('starts with both switches off and Send disabled', () => {
+it('starts with both switches off', () => {
   expect(screen.getAllByRole('switch', { checked: false })).toHaveLength(2);
+});
+
+it('disables Send without a consent', () => {
   expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
 });
 
-it('names who receives the data', () => {
-  expect(screen.getByText(/run by Test Operator/)).toBeOnTheScreen();
+it('names the operator', () => {
+  expect(screen.getByText(/run by Demo Operator/)).toBeOnTheScreen();
 });
 
 it('sends nothing on consent alone (acceptance check 8)', async () => {
@@ -47,10 +50,18 @@ it('sends nothing on consent alone (acceptance check 8)', async () => {
   expect(stub.requests).toEqual([]);
 });
 
-it('sends research exactly the allowed fields, and nothing to the company', async () => {
+it('sends nothing to a target without a consent', async () => {
   await consentToResearch();
 
-  await sendUntil('Sent');
+  await sendAndWaitForText('Sent');
+
+  expect(listBodies().map(body => body.target)).toEqual(['research']);
+});
+
+it('sends research exactly the allowed fields', async () => {
+  await consentToResearch();
+
+  await sendAndWaitForText('Sent');
 
   expect(listBodies().map(body => Object.keys(body).sort())).toEqual([RESEARCH_FIELDS]);
 });
@@ -58,7 +69,7 @@ it('sends research exactly the allowed fields, and nothing to the company', asyn
 it('sends the company exactly the allowed fields', async () => {
   await consentToCompany();
 
-  await sendUntil('Sent');
+  await sendAndWaitForText('Sent');
 
   const expectedFields = [...RESEARCH_FIELDS, 'orgCode', 'teamCode'].sort();
   expect(listBodies().map(body => Object.keys(body).sort())).toEqual([expectedFields]);
@@ -73,7 +84,7 @@ it('sends what the preview shows', async () => {
       row.findAll(node => typeof node.children[0] === 'string').map(node => node.children[0]),
     );
 
-  await sendUntil('Sent');
+  await sendAndWaitForText('Sent');
 
   const body = listBodies()[0]!;
   expect(shownRows).toEqual([
@@ -94,16 +105,16 @@ it('gives each target its own submission ID', async () => {
   await consentToResearch();
   await consentToCompany();
 
-  await sendUntil('Thank you for sharing');
+  await sendAndWaitForText('Thank you for sharing');
 
   expect(stub.storedSubmissionIds.size).toBe(2);
 });
 
-it('asks for a missing code and sends nothing', async () => {
+it('sends nothing to either target while a code is missing', async () => {
   await consentToResearch();
   await consentToCompany(' - ');
 
-  await sendUntil('Enter the team code.');
+  await sendAndWaitForText('Enter the team code.');
 
   expect(stub.requests).toEqual([]);
 });
@@ -113,14 +124,14 @@ it('sends research although a withdrawn company consent lacks its codes', async 
   await press('Share with my company', 'switch');
   await consentToResearch();
 
-  await sendUntil('Sent');
+  await sendAndWaitForText('Sent');
 
   expect(listBodies().map(body => body.target)).toEqual(['research']);
 });
 
 it('asks for consent again for the next assessment', async () => {
   await consentToResearch();
-  await sendUntil('Sent');
+  await sendAndWaitForText('Sent');
   await phone.seedCompleted();
 
   await phone.restart();

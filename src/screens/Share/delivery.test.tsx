@@ -9,7 +9,7 @@ import {
   consentToResearch,
   createSharingPhone,
   openShare,
-  sendUntil,
+  sendAndWaitForText,
 } from '../../../dev/testing/sharing';
 import type { TestPhone } from '../../../dev/testing/TestPhone';
 
@@ -26,7 +26,7 @@ afterEach(() => stub.close());
 
 it('keeps the sent status across a restart', async () => {
   await consentToResearch();
-  await sendUntil('Sent');
+  await sendAndWaitForText('Sent');
 
   await phone.restart();
   await openShare();
@@ -37,13 +37,13 @@ it('keeps the sent status across a restart', async () => {
 it('announces the outcome', async () => {
   await consentToResearch();
 
-  await sendUntil('Done');
+  await sendAndWaitForText('Done');
   await flushUpdates();
 
   expect(phone.screenReader.announce).toHaveBeenLastCalledWith('Thank you for sharing');
 });
 
-it('locks Send while sending', async () => {
+it('disables Send while sending', async () => {
   stub.setIntakeMode('slow');
   await consentToResearch();
 
@@ -57,16 +57,16 @@ it('sends nothing if the consent cannot be stored', async () => {
   await consentToResearch();
   phone.shouldFailWrite = () => true;
 
-  await sendUntil(/That wasn’t saved/);
+  await sendAndWaitForText(/That wasn’t saved/);
 
   expect(stub.requests).toEqual([]);
 });
 
-it('fails with a message on any other 4xx', async () => {
+it('shows a failure message for status 400', async () => {
   stub.setIntakeMode({ status: 400, body: '{"error":"invalid"}' });
   await consentToResearch();
 
-  await sendUntil('Failed');
+  await sendAndWaitForText('Failed');
 
   expect(screen.getByText('The server didn’t accept this')).toBeOnTheScreen();
 });
@@ -74,7 +74,7 @@ it('fails with a message on any other 4xx', async () => {
 describe('an unknown code', () => {
   beforeEach(async () => {
     await consentToCompany('WRONG');
-    await sendUntil('Code not recognised');
+    await sendAndWaitForText('Code not recognised');
   });
 
   it('fails the submission (acceptance check 9)', async () => {
@@ -89,7 +89,7 @@ describe('an unknown code', () => {
     await openShare();
 
     await typeText('Team code', demo.teamCode);
-    await sendUntil('Sent');
+    await sendAndWaitForText('Sent');
 
     expect(stub.storedSubmissionIds.size).toBe(1);
   });
@@ -100,16 +100,19 @@ describe('sending while offline', () => {
     phone.isConnected = false;
     act(() => onlineManager.setOnline(false));
     await consentToResearch();
-    await sendUntil('Pending');
+    await sendAndWaitForText('Pending');
     phone.isConnected = true;
   });
 
   afterEach(() => act(() => onlineManager.setOnline(true)));
 
-  it('leaves the submission pending with a retry button (acceptance check 10)', async () => {
+  it('leaves the submission pending (acceptance check 10)', async () => {
     expect(await phone.database.query('SELECT status FROM submissions')).toEqual([
       { status: 'pending' },
     ]);
+  });
+
+  it('offers a retry (acceptance check 10)', () => {
     expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
   });
 
@@ -152,22 +155,30 @@ describe('a reply that is lost after the server stored the row', () => {
   beforeEach(async () => {
     stub.setIntakeMode('storeThenDrop');
     await consentToCompany();
-    await sendUntil('Pending');
+    await sendAndWaitForText('Pending');
     stub.setIntakeMode('normal');
   });
 
-  it('is retried with the same bytes, which leaves one row', async () => {
+  async function retryAfterRestart(): Promise<void> {
     await phone.restart();
     await openShare();
-
     await press('Retry');
     await screen.findByText('Sent');
+  }
+
+  it('is retried with the same bytes', async () => {
+    await retryAfterRestart();
 
     expect(stub.requests[1]?.body).toBe(stub.requests[0]?.body);
+  });
+
+  it('leaves one row after a retry', async () => {
+    await retryAfterRestart();
+
     expect(stub.storedSubmissionIds.size).toBe(1);
   });
 
-  it('locks the codes after Stop trying', async () => {
+  it('makes the codes read-only after Stop trying', async () => {
     await press('Stop trying');
 
     await press('Share with my company', 'switch');
@@ -181,7 +192,7 @@ describe('a reply that is lost after the server stored the row', () => {
     await openShare();
 
     await consentToCompany();
-    await sendUntil('Sent');
+    await sendAndWaitForText('Sent');
 
     expect(stub.storedSubmissionIds.size).toBe(1);
   });

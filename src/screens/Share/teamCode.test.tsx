@@ -6,7 +6,7 @@ import {
   consentToCompany,
   createSharingPhone,
   openShare,
-  sendUntil,
+  sendAndWaitForText,
 } from '../../../dev/testing/sharing';
 import type { TestPhone } from '../../../dev/testing/TestPhone';
 
@@ -41,68 +41,70 @@ async function deleteSharedAssessment(): Promise<void> {
   await press('Delete analysis');
 }
 
-it('refuses a second assessment for one team code, however it is typed', async () => {
-  await sendUntil('Sent');
+describe('a second assessment for one team code', () => {
+  it('is refused however the code is typed', async () => {
+    await sendAndWaitForText('Sent');
 
-  await shareNextAssessment('4trw-9hcd');
+    await shareNextAssessment('4trw-9hcd');
 
-  expect(await screen.findByText(RESERVED_MESSAGE)).toBeOnTheScreen();
-  expect(stub.requests).toHaveLength(1);
-});
+    expect(await screen.findByText(RESERVED_MESSAGE)).toBeOnTheScreen();
+    expect(stub.requests).toHaveLength(1);
+  });
 
-it('refuses it after the shared assessment is deleted', async () => {
-  await sendUntil('Sent');
-  await deleteSharedAssessment();
+  it('is refused after the shared assessment is deleted', async () => {
+    await sendAndWaitForText('Sent');
+    await deleteSharedAssessment();
 
-  await shareNextAssessment();
+    await shareNextAssessment();
 
-  expect(await screen.findByText(RESERVED_MESSAGE)).toBeOnTheScreen();
-});
+    expect(await screen.findByText(RESERVED_MESSAGE)).toBeOnTheScreen();
+  });
 
-it('refuses it while the first is pending', async () => {
-  phone.isConnected = false;
-  await sendUntil('Pending');
+  it('is refused while the first is pending', async () => {
+    phone.isConnected = false;
+    await sendAndWaitForText('Pending');
 
-  await shareNextAssessment();
+    await shareNextAssessment();
 
-  expect(await screen.findByText(RESERVED_MESSAGE)).toBeOnTheScreen();
-});
+    expect(await screen.findByText(RESERVED_MESSAGE)).toBeOnTheScreen();
+  });
 
-it('refuses it if a stopped request may have arrived', async () => {
-  stub.setIntakeMode('storeThenDrop');
-  await sendUntil('Pending');
-  await press('Stop trying');
+  it('is refused if a stopped request may have arrived', async () => {
+    stub.setIntakeMode('storeThenDrop');
+    await sendAndWaitForText('Pending');
+    await press('Stop trying');
 
-  await shareNextAssessment();
+    await shareNextAssessment();
 
-  expect(await screen.findByText(RESERVED_MESSAGE)).toBeOnTheScreen();
-});
+    expect(await screen.findByText(RESERVED_MESSAGE)).toBeOnTheScreen();
+  });
 
-it('accepts it if the stopped submission never left the phone', async () => {
-  phone.isConnected = false;
-  await sendUntil('Pending');
-  await press('Stop trying');
+  it('is accepted if the stopped submission made no request', async () => {
+    phone.isConnected = false;
+    await sendAndWaitForText('Pending');
+    await press('Stop trying');
 
-  await shareNextAssessment();
+    await shareNextAssessment();
 
-  expect(await screen.findByText('Sent')).toBeOnTheScreen();
-});
+    expect(await screen.findByText('Sent')).toBeOnTheScreen();
+  });
 
-it('accepts it if the deleted assessment never left the phone', async () => {
-  phone.isConnected = false;
-  await sendUntil('Pending');
-  await deleteSharedAssessment();
+  it('is accepted if the deleted assessment made no request', async () => {
+    phone.isConnected = false;
+    await sendAndWaitForText('Pending');
+    await deleteSharedAssessment();
 
-  await shareNextAssessment();
+    await shareNextAssessment();
 
-  expect(await screen.findByText('Sent')).toBeOnTheScreen();
-});
+    expect(await screen.findByText('Sent')).toBeOnTheScreen();
+  });
 
-it('accepts it if the server refused the first', async () => {
-  stub.setIntakeMode({ status: 422, body: '{"error":"unknown_code"}' });
-  await sendUntil('Code not recognised');
+  it('is accepted if the server refused the first', async () => {
+    stub.setIntakeMode({ status: 422, body: '{"error":"unknown_code"}' });
+    await sendAndWaitForText('Code not recognised');
 
-  await shareNextAssessment();
+    await shareNextAssessment();
 
-  expect(await screen.findByText('Sent')).toBeOnTheScreen();
+    expect(await screen.findByText('Sent')).toBeOnTheScreen();
+  });
 });

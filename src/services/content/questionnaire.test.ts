@@ -1,7 +1,5 @@
-import { CONTENT_BY_LANGUAGE, content } from '../../../dev/testing/content';
+import { ALL_ITEMS, CONTENT_BY_LANGUAGE, content } from '../../../dev/testing/content';
 import catalog from '../../../server/submissions/catalog.json';
-
-const items = content.blocks.flatMap(block => block.items);
 
 it("matches the server's scale catalog", () => {
   const scales = content.scales.map(({ id, blockId, kind, personal }) => ({
@@ -15,21 +13,23 @@ it("matches the server's scale catalog", () => {
 });
 
 it('has 88 items with distinct IDs', () => {
-  expect(new Set(items.map(item => item.id)).size).toBe(88);
+  expect(new Set(ALL_ITEMS.map(item => item.id)).size).toBe(88);
 });
 
-it.each(content.scales)('gives $id three plain items and one reversed', scale => {
+it.each(content.scales)('gives $id one reversed item out of four', scale => {
   expect(scale.items.map(item => item.reversed).sort()).toEqual([false, false, false, true]);
 });
 
-it('never asks two items of one scale in a row', () => {
-  expect(items.filter((item, index) => item.scaleId === items[index - 1]?.scaleId)).toEqual([]);
+it('has no consecutive items of one scale', () => {
+  expect(ALL_ITEMS.filter((item, index) => item.scaleId === ALL_ITEMS[index - 1]?.scaleId)).toEqual(
+    [],
+  );
 });
 
 describe.each([
-  ['en', /\b(not|no|never|rarely|sometimes|often|always|usually)\b|n’t/i],
-  ['de', /\b(nicht|kein\w*|nie|selten|manchmal|oft|immer|meist\w*)\b/i],
-] as const)('the %s items', (language, negationOrFrequency) => {
+  ['en', /\b(not|no|never)\b|n’t/i, /\b(rarely|sometimes|often|always|usually)\b/i],
+  ['de', /\b(nicht|kein\w*|nie)\b/i, /\b(selten|manchmal|oft|immer|meist\w*)\b/i],
+] as const)('the %s items', (language, negationPattern, frequencyPattern) => {
   const texts = CONTENT_BY_LANGUAGE[language].scales.flatMap(scale =>
     scale.items.map(item => item.text),
   );
@@ -38,7 +38,11 @@ describe.each([
     expect(texts.filter(text => text.split(' ').length > 14)).toEqual([]);
   });
 
-  it('have no negation and no frequency word', () => {
-    expect(texts.filter(text => negationOrFrequency.test(text))).toEqual([]);
+  it('have no negation', () => {
+    expect(texts.filter(text => negationPattern.test(text))).toEqual([]);
+  });
+
+  it('have no frequency word', () => {
+    expect(texts.filter(text => frequencyPattern.test(text))).toEqual([]);
   });
 });

@@ -30,7 +30,7 @@ it('refuses a second assessment in progress', async () => {
 });
 
 it('deletes the responses and reflections of a discarded assessment', async () => {
-  const id = await createOpenAssessment(database, content, { items: content.blocks[0]!.items });
+  const id = await createOpenAssessment(database, content, { responseCount: 16 });
   await saveReflection(database, id, REFLECTION, NOW);
 
   await startAssessment(database, null, NOW);

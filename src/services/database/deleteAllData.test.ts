@@ -1,13 +1,12 @@
 import { createCompletedAssessment } from '../../../dev/scenarios/seed';
-import { createSqlJsDatabase, exportDatabaseFile } from '../../../dev/sqlJsDatabase';
+import { exportDatabaseFile } from '../../../dev/sqlJsDatabase';
 import { content } from '../../../dev/testing/content';
 import {
   createTestDatabase,
   listNonEmptyTables,
-  openConnection,
+  openMigratedDatabase,
 } from '../../../dev/testing/testDatabase';
 import { deleteAllData } from './deleteAllData';
-import { prepareDatabase } from './prepareDatabase';
 import { saveReflection } from './reflections';
 
 it('empties a table that a later migration adds', async () => {
@@ -24,11 +23,9 @@ it('empties a table that a later migration adds', async () => {
 });
 
 it('leaves no reflection text in the database file', async () => {
-  const connection = await openConnection();
-  const database = createSqlJsDatabase(connection);
+  const { connection, database } = await openMigratedDatabase();
   const containsText = (): boolean =>
     Buffer.from(exportDatabaseFile(connection)).includes('secret');
-  await prepareDatabase(database);
   const id = await createCompletedAssessment(database, content);
   await saveReflection(database, id, { blockId: 'work_content', text: 'secret' }, new Date());
   expect(containsText()).toBe(true);

@@ -1,14 +1,17 @@
-import initSqlJs, { type Database as SqlJsDatabase, type SqlValue } from 'sql.js';
+import type { Database as SqlJsConnection } from 'sql.js';
+
+import { runQuery } from '../../../dev/sqlJsDatabase';
+import { openConnection } from '../../../dev/testing/testDatabase';
+import type { SqlValue } from '../database/Database';
 
 // These tests run the library's JavaScript over a fake of its native module.
 
 type Callback = (result?: unknown) => void;
 type NativeStatement = { sql: string; params: SqlValue[] };
 
-function executeStatement(sqlite: SqlJsDatabase, { sql, params }: NativeStatement) {
+function executeStatement(connection: SqlJsConnection, { sql, params }: NativeStatement) {
   try {
-    const [{ columns = [], values = [] } = {}] = sqlite.exec(sql, params);
-    const rows = values.map(row => Object.fromEntries(columns.map((name, i) => [name, row[i]])));
+    const rows = runQuery(connection, sql, params);
     // Android omits the rows property of an empty result.
     return { type: 'success', result: rows.length > 0 ? { rows } : {} };
   } catch (error) {
@@ -17,12 +20,12 @@ function executeStatement(sqlite: SqlJsDatabase, { sql, params }: NativeStatemen
 }
 
 async function loadAdapter() {
-  const sqlite = new (await initSqlJs()).Database();
-  sqlite.run('CREATE TABLE favorite (measure_id TEXT PRIMARY KEY)');
+  const connection = await openConnection();
+  connection.run('CREATE TABLE favorite (measure_id TEXT PRIMARY KEY)');
   const nativeModule = {
     open: jest.fn((_options: object, onSuccess: Callback, _onError: Callback) => onSuccess()),
     backgroundExecuteSqlBatch: (request: { executes: NativeStatement[] }, onSuccess: Callback) =>
-      onSuccess(request.executes.map(statement => executeStatement(sqlite, statement))),
+      onSuccess(request.executes.map(statement => executeStatement(connection, statement))),
   };
 
   // The library keeps its open connections in module state.
@@ -69,7 +72,13 @@ describe('openDatabase', () => {
 });
 
 describe('query', () => {
-  it('binds parameters and returns rows as objects', async () => {
+  it('returns rows as objects', async () => {
+    const database = await openTestDatabase();
+
+    expect(await database.query('SELECT 1 AS id, 2 AS value')).toEqual([{ id: 1, value: 2 }]);
+  });
+
+  it('binds parameters', async () => {
     const database = await openTestDatabase();
 
     expect(await database.query('SELECT ? AS text', ["it's"])).toEqual([{ text: "it's" }]);
