@@ -24,15 +24,23 @@ it('hides the splash screen to show a failure', async () => {
   expect(phone.splashScreen.hide).toHaveBeenCalledTimes(1);
 });
 
-it('opens the unchanged data on a retry after the database failed to open', async () => {
-  phone.failsToOpen = true;
-  await phone.launch();
-  expect(screen.getByText('We can’t open your data')).toBeOnTheScreen();
-  phone.failsToOpen = false;
+describe('a database that fails to open', () => {
+  beforeEach(async () => {
+    phone.failsToOpen = true;
+    await phone.launch();
+  });
 
-  await press('Try again');
+  it('is reported to the user', () => {
+    expect(screen.getByText('We can’t open your data')).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByText('All five blocks done')).toBeOnTheScreen();
+  it('opens with its data unchanged on a retry', async () => {
+    phone.failsToOpen = false;
+
+    await press('Try again');
+
+    expect(await screen.findByText('All five blocks done')).toBeOnTheScreen();
+  });
 });
 
 it('asks for an update if the database is from a newer version', async () => {

@@ -28,8 +28,8 @@ function getIds(rankedMeasures: RankedMeasure[]): string[] {
 it.each([
   [10, true],
   [11, false],
-])('treats %d minutes as quick win: %s', (durationMin, expected) => {
-  expect(isQuickWin(createMeasure('measure', { durationMin }))).toBe(expected);
+])('classifies a measure of %d minutes as a quick win: %s', (durationMin, expectedValue) => {
+  expect(isQuickWin(createMeasure('measure', { durationMin }))).toBe(expectedValue);
 });
 
 describe('rankMeasures', () => {

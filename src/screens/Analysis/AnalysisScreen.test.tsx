@@ -23,7 +23,7 @@ it('shows the status of each block', async () => {
   expect(screen.getByRole('button', { name: 'Your workplace' })).toHaveTextContent(/Not started/);
 });
 
-it('opens any block first', async () => {
+it('lets the user start with a later block', async () => {
   await phone.launch();
 
   await press('Your workplace');
@@ -42,7 +42,7 @@ it('starts one assessment on a double tap', async () => {
   expect(await countRows(phone.database, 'assessments')).toBe(1);
 });
 
-it('keeps the answers if discarding is declined', async () => {
+it('keeps the responses if discarding is declined', async () => {
   await phone.seedOpen(24);
   await phone.launch();
 
@@ -52,7 +52,7 @@ it('keeps the answers if discarding is declined', async () => {
   expect(await countRows(phone.database, 'responses')).toBe(24);
 });
 
-it('deletes the answers once discarding is confirmed', async () => {
+it('deletes the responses once discarding is confirmed', async () => {
   await phone.seedOpen(24);
   await phone.launch();
 
@@ -62,17 +62,25 @@ it('deletes the answers once discarding is confirmed', async () => {
   expect(await countRows(phone.database, 'responses')).toBe(0);
 });
 
-it('starts anew without a question and keeps a completed assessment', async () => {
-  await phone.seedCompleted();
-  await phone.launch();
+describe('starting a new assessment after a completed one', () => {
+  beforeEach(async () => {
+    await phone.seedCompleted();
+    await phone.launch();
+    await press('Start new analysis');
+  });
 
-  await press('Start new analysis');
+  it('needs no confirmation', async () => {
+    expect(await screen.findByText('Item 1 of 16')).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByText('Item 1 of 16')).toBeOnTheScreen();
-  expect(await countCompletedAssessments(phone.database)).toBe(1);
+  it('keeps the completed assessment', async () => {
+    await screen.findByText('Item 1 of 16');
+
+    expect(await countCompletedAssessments(phone.database)).toBe(1);
+  });
 });
 
-it('offers to finish an assessment that was closed after its last answer', async () => {
+it('offers to finish an assessment that was closed after its last response', async () => {
   await phone.seedOpen(88, { time_pressure: 5 });
   await phone.launch();
 

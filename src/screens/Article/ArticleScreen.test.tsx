@@ -38,7 +38,7 @@ it('calls a help line on a tap', async () => {
   expect(Linking.openURL).toHaveBeenLastCalledWith('tel:08001110111');
 });
 
-it('tells the user if the device cannot call', async () => {
+it('shows an alert if the device cannot call', async () => {
   jest.mocked(Linking.openURL).mockRejectedValue(new Error('no handler'));
   await openHelpLines('DE');
 

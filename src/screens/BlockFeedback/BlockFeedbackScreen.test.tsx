@@ -47,7 +47,7 @@ it('shows the highest priority of an all-neutral block', async () => {
   expect(screen.getByText(EMOTIONAL_DEMANDS.tip)).toBeOnTheScreen();
 });
 
-it('leads to the next block', async () => {
+it('navigates to the next block', async () => {
   await openFeedback();
 
   await press('Next block');
@@ -55,7 +55,7 @@ it('leads to the next block', async () => {
   expect(await screen.findByText('Item 1 of 20')).toBeOnTheScreen();
 });
 
-it('offers no way to change the answers of a completed assessment', async () => {
+it('offers no way to change the responses of a completed assessment', async () => {
   await phone.seedCompleted();
   await phone.launch();
 
@@ -66,7 +66,7 @@ it('offers no way to change the answers of a completed assessment', async () => 
 });
 
 describe('the reflection', () => {
-  it('survives a restart without a save button', async () => {
+  it('persists across a restart without an explicit save', async () => {
     await openFeedback();
     await typeText(AUTONOMY.reflectionQuestion, 'The rota');
 
@@ -92,7 +92,7 @@ describe('the reflection', () => {
     expect(screen.getByLabelText(AUTONOMY.reflectionQuestion)).toHaveProp('maxLength', 1000);
   });
 
-  it('asks before leaving with text that could not be saved', async () => {
+  it('asks for confirmation before leaving with text that could not be saved', async () => {
     await openFeedback();
     phone.shouldFailWrite = () => true;
     await typeText(AUTONOMY.reflectionQuestion, 'The rota');

@@ -25,22 +25,22 @@ it('shows the delta of every scale (acceptance check 7)', async () => {
   }
 });
 
-it('calls a falling demand better', async () => {
+it('labels a decreased demand as better', async () => {
   await press('Demands', 'radio');
 
   expect(screen.getByText('4.50 to 3.25 · Better')).toBeOnTheScreen();
 });
 
-it('summarizes in one sentence', () => {
+it('summarizes the changes in one sentence', () => {
   expect(screen.getByText('1 area got better, and 1 got harder.')).toBeOnTheScreen();
 });
 
-it('tells two assessments of one day apart', () => {
+it('shows the time of two assessments with the same date', () => {
   expect(screen.getByText('8:15')).toBeOnTheScreen();
   expect(screen.getByText('17:45')).toBeOnTheScreen();
 });
 
-it('compares with a picked assessment', async () => {
+it('compares with the selected earlier assessment', async () => {
   await press('Earlier');
 
   await pressInSheet('Earlier analysis', /1 Apr 2026/, 'radio');

@@ -27,11 +27,20 @@ async function deleteAllData(): Promise<void> {
   await pressInSheet('Delete all data?', 'Delete all data');
 }
 
-it('returns to Welcome with no records left (acceptance check 11)', async () => {
-  await deleteAllData();
+describe('deleting all data (acceptance check 11)', () => {
+  beforeEach(async () => {
+    await deleteAllData();
+  });
 
-  expect(await screen.findByText('Get started')).toBeOnTheScreen();
-  expect(await listNonEmptyTables(phone.database)).toEqual([]);
+  it('returns to Welcome', async () => {
+    expect(await screen.findByText('Get started')).toBeOnTheScreen();
+  });
+
+  it('leaves no records', async () => {
+    await screen.findByText('Get started');
+
+    expect(await listNonEmptyTables(phone.database)).toEqual([]);
+  });
 });
 
 it('shows no cached results after deleting all data', async () => {
@@ -44,7 +53,7 @@ it('shows no cached results after deleting all data', async () => {
   expect(await screen.findByText(/^Complete all five blocks to see/)).toBeOnTheScreen();
 });
 
-it('forgets the filters after deleting all data', async () => {
+it('resets the filters after deleting all data', async () => {
   await openTab('Results');
   await press('Demands', 'radio');
   await deleteAllData();
@@ -59,15 +68,16 @@ it('forgets the filters after deleting all data', async () => {
   expect(await screen.findByRole('radio', { name: 'Resources' })).toBeChecked();
 });
 
-it('keeps everything if deleting is declined', async () => {
+it('empties no table if deleting is declined', async () => {
+  const expectedTableNames = await listNonEmptyTables(phone.database);
   await openInfoRow('Delete all data');
 
   await press('Keep my data');
 
-  expect(await listNonEmptyTables(phone.database)).toContain('reflections');
+  expect(await listNonEmptyTables(phone.database)).toEqual(expectedTableNames);
 });
 
-it('tells the user if deleting fails', async () => {
+it('shows an alert if deleting fails', async () => {
   phone.shouldFailWrite = () => true;
 
   await deleteAllData();

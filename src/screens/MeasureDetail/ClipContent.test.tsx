@@ -31,7 +31,7 @@ function emitMediaEvent(name: string, ...eventArguments: unknown[]): void {
   act(() => queryMediaView()!.props[name](...eventArguments));
 }
 
-async function playUntil(positionSeconds: number): Promise<void> {
+async function playToPosition(positionSeconds: number): Promise<void> {
   await press('Play');
   emitMediaEvent('onLoad');
   emitMediaEvent('onProgress', positionSeconds);
@@ -56,13 +56,13 @@ it('shows buffering until the clip has loaded', async () => {
 it('announces the cue of the current position', async () => {
   const cue = CLIP.cues[2]!;
 
-  await playUntil(cue.startSeconds);
+  await playToPosition(cue.startSeconds);
 
   expect(phone.screenReader.announce).toHaveBeenLastCalledWith(cue.text);
 });
 
-it('pauses', async () => {
-  await playUntil(5);
+it('pauses the media view on Pause', async () => {
+  await playToPosition(5);
 
   await press('Pause');
 
@@ -70,7 +70,7 @@ it('pauses', async () => {
 });
 
 it('offers Play after the system interrupts', async () => {
-  await playUntil(5);
+  await playToPosition(5);
 
   emitMediaEvent('onInterrupt');
 
@@ -78,7 +78,7 @@ it('offers Play after the system interrupts', async () => {
 });
 
 it('rewinds no further than the start', async () => {
-  await playUntil(5);
+  await playToPosition(5);
 
   await press('Back 15 seconds');
 
@@ -86,7 +86,7 @@ it('rewinds no further than the start', async () => {
 });
 
 it('lets a screen reader move the position', async () => {
-  await playUntil(5);
+  await playToPosition(5);
 
   fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
     nativeEvent: { actionName: 'increment' },
@@ -96,7 +96,7 @@ it('lets a screen reader move the position', async () => {
 });
 
 it('replays from the start', async () => {
-  await playUntil(299);
+  await playToPosition(299);
   emitMediaEvent('onEnd');
 
   await press('Play again');
@@ -105,24 +105,31 @@ it('replays from the start', async () => {
 });
 
 it('stops playback on leaving the screen', async () => {
-  await playUntil(5);
+  await playToPosition(5);
 
   await press('Back');
 
   expect(queryMediaView()).toBeNull();
 });
 
-it('keeps the text readable after an error', async () => {
+it('shows the connection message after an error', async () => {
   await press('Play');
 
   emitMediaEvent('onError');
 
   expect(screen.getByText(FAILURE_MESSAGE)).toBeOnTheScreen();
+});
+
+it('shows the text of the cues after an error', async () => {
+  await press('Play');
+
+  emitMediaEvent('onError');
+
   expect(screen.getByText(CLIP.cues[1]!.text)).toBeOnTheScreen();
 });
 
 it('resumes at the same position on a retry', async () => {
-  await playUntil(42);
+  await playToPosition(42);
   emitMediaEvent('onError');
 
   await press('Try again');
@@ -132,7 +139,7 @@ it('resumes at the same position on a retry', async () => {
 });
 
 it('treats a stall as a failure', async () => {
-  await playUntil(5);
+  await playToPosition(5);
   jest.useFakeTimers();
   emitMediaEvent('onProgress', 6);
 

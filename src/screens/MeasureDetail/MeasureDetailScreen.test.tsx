@@ -29,7 +29,7 @@ it('shows the days of a programme', async () => {
   expect(await screen.findByText('Day 7')).toBeOnTheScreen();
 });
 
-it('keeps a tick across a restart', async () => {
+it('keeps a checked step across a restart', async () => {
   await openMeasure('plan_your_day');
   await press(FIRST_STEP_TITLE, 'checkbox');
 

@@ -33,7 +33,7 @@ it('shows its empty state on a fresh install (acceptance check 1)', async () => 
   expect(await screen.findByText(message)).toBeOnTheScreen();
 });
 
-describe('a starred measure (acceptance check 6)', () => {
+describe('a favorite measure (acceptance check 6)', () => {
   beforeEach(async () => {
     await openMeasures();
     await press('Add Plan a day that fits to favourites');
@@ -55,7 +55,7 @@ describe('a starred measure (acceptance check 6)', () => {
   });
 });
 
-it('reverts a star whose write fails', async () => {
+it('reverts a favorite whose write fails', async () => {
   await openMeasures();
   phone.shouldFailWrite = () => true;
 
@@ -64,7 +64,7 @@ it('reverts a star whose write fails', async () => {
   expect(screen.getByLabelText('Add Plan a day that fits to favourites')).toBeOnTheScreen();
 });
 
-it('starts with the result that has the highest priority', async () => {
+it('starts with the scale that has the highest priority', async () => {
   await openMeasures({ autonomy: 2, interruptions: 5 });
 
   expect(screen.getByText('Start here · For: Interruptions')).toBeOnTheScreen();
@@ -96,9 +96,14 @@ it('clears filters that match nothing', async () => {
   expect(listShownTitles()).toContain('Plan a day that fits');
 });
 
-it('says so and still lists measures if there is no development field', async () => {
-  await openMeasures({ time_pressure: 3.25 });
+describe('without a development field', () => {
+  beforeEach(() => openMeasures({ time_pressure: 3.25 }));
 
-  expect(screen.getByText(/^You have no development field/)).toBeOnTheScreen();
-  expect(listShownTitles()).toContain('Sort your tasks');
+  it('shows a notice', () => {
+    expect(screen.getByText(/^You have no development field/)).toBeOnTheScreen();
+  });
+
+  it('lists measures for the highest priority', () => {
+    expect(listShownTitles()).toContain('Sort your tasks');
+  });
 });

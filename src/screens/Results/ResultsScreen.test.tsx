@@ -69,13 +69,13 @@ it('switches from resources to demands', async () => {
   expect(screen.queryByText('Recognition')).toBeNull();
 });
 
-it('says so if there is no development field', async () => {
+it('shows a notice if there is no development field', async () => {
   await openResults({ autonomy: 5 });
 
   expect(screen.getByText(/^No development field/)).toBeOnTheScreen();
 });
 
-it('says so if there is no buffer zone', async () => {
+it('shows a notice if there is no buffer zone', async () => {
   await openResults({ autonomy: 1 });
 
   expect(screen.getByText(/^No buffer zone/)).toBeOnTheScreen();
@@ -97,7 +97,7 @@ describe('with an earlier assessment', () => {
     await pressInSheet('Choose an analysis', /12 Oct 2026/, 'radio');
   });
 
-  it('shows its results once it is picked', async () => {
+  it('shows its results once it is selected', async () => {
     expect(await screen.findByText('Your main focus: High time pressure')).toBeOnTheScreen();
   });
 
@@ -105,7 +105,7 @@ describe('with an earlier assessment', () => {
     expect(await screen.findByText('October note')).toBeOnTheScreen();
   });
 
-  it('returns to the latest', async () => {
+  it('returns to the latest assessment', async () => {
     await press('Show the latest');
 
     expect(await screen.findByText('10 Jan 2027')).toBeOnTheScreen();

@@ -17,17 +17,23 @@ async function openWithHistory(means: number[]): Promise<void> {
   await screen.findByText(TIME_PRESSURE.description);
 }
 
-it('shows the tip and the talking point', async () => {
+it('shows the tip', async () => {
   await openWithHistory([4.5]);
 
   expect(screen.getByText(TIME_PRESSURE.tip)).toBeOnTheScreen();
+});
+
+it('shows the talking point', async () => {
+  await openWithHistory([4.5]);
+
   expect(screen.getByText(`“${TIME_PRESSURE.talkingPoint}”`)).toBeOnTheScreen();
 });
 
 it('lists every linked measure', async () => {
   await openWithHistory([1]);
 
-  for (const measure of content.measures.filter(m => m.scaleIds.includes('time_pressure'))) {
+  const measures = content.measures.filter(({ scaleIds }) => scaleIds.includes('time_pressure'));
+  for (const measure of measures) {
     expect(screen.getByText(measure.title)).toBeOnTheScreen();
   }
 });
@@ -44,7 +50,7 @@ it('describes each value of a short trend', async () => {
   expect(screen.getByLabelText(/1 Jan 2026: 3.00; 1 Feb 2026: 4.50/)).toBeOnTheScreen();
 });
 
-it('describes a long trend by its ends and extremes', async () => {
+it('describes a long trend by its first, last, lowest and highest mean', async () => {
   await openWithHistory([3, 1, 5, 2, 4]);
 
   const description = /: 3.00; 1 May 2026: 4.00. Lowest 1.00, highest 5.00/;

@@ -4,6 +4,7 @@ import { openInfoRow, openTab, press } from '../../../dev/testing/actions';
 import { CONTENT_BY_LANGUAGE } from '../../../dev/testing/content';
 import { TestPhone } from '../../../dev/testing/TestPhone';
 import { palettes } from '../../components/theme/tokens';
+import { getById } from '../../utils/content';
 
 let phone: TestPhone;
 
@@ -19,7 +20,7 @@ it("follows the device's language by default", async () => {
   expect(screen.getByText('Deine Analyse')).toBeOnTheScreen();
 });
 
-it('keeps every answer when the language changes in the middle of a block', async () => {
+it('keeps a response when the language changes in the middle of a block', async () => {
   await phone.seedOpen(4);
   await phone.launch();
   await press('Continue');
@@ -56,7 +57,7 @@ it('passes the appearance to the system', async () => {
   expect(phone.applyAppearance).toHaveBeenLastCalledWith('dark');
 });
 
-it('reorders the measures for a new team type', async () => {
+it('reorders the measures for a new job context', async () => {
   await phone.seedCompleted({ time_pressure: 5 });
   await phone.launch();
   await openInfoRow('Settings');
@@ -65,7 +66,7 @@ it('reorders the measures for a new team type', async () => {
   await press('Back');
   await openTab('Measures');
 
-  const fieldMeasure = CONTENT_BY_LANGUAGE.en.measures.find(({ id }) => id === 'field_day_prep')!;
+  const fieldMeasure = getById(CONTENT_BY_LANGUAGE.en.measures, 'field_day_prep');
   const firstCard = await screen.findByRole('button', { name: /^Start here/ });
   expect(firstCard).toHaveTextContent(new RegExp(fieldMeasure.title));
 });

@@ -28,7 +28,7 @@ it.each([
   ['checklist', 12],
   ['audio', 5],
   ['video', 5],
-])('has enough measures of type %s', (type, minCount) => {
+])('has measures of type %s, at least %d', (type, minCount) => {
   const measureCount = content.measures.filter(measure => measure.type === type).length;
 
   expect(measureCount).toBeGreaterThanOrEqual(minCount);
@@ -40,8 +40,9 @@ it('gives every measure its own ID', () => {
 
 it('links measures to existing scales only', () => {
   const scaleIds = content.scales.map(scale => scale.id);
+  const linkedIds = content.measures.flatMap(measure => measure.scaleIds);
 
-  expect(scaleIds).toEqual(expect.arrayContaining(content.measures.flatMap(m => m.scaleIds)));
+  expect(scaleIds).toEqual(expect.arrayContaining(linkedIds));
 });
 
 describe.each(content.scales)('the measures of $id', scale => {
@@ -74,7 +75,7 @@ it('gives every text measure 4 to 7 steps', () => {
   expect(textMeasures.filter(({ steps }) => steps.length < 4 || steps.length > 7)).toEqual([]);
 });
 
-it('has the same steps in German, since ticks are stored by index', () => {
+it('has the same step count in German, since checked steps are stored by index', () => {
   for (const { id, steps } of textMeasures) {
     expect(getById(CONTENT_BY_LANGUAGE.de.measures, id)).toHaveProperty(
       'steps.length',

@@ -22,13 +22,13 @@ it('applies only the outstanding migrations', async () => {
   ]);
 });
 
-it('leaves the data whole when a migration is interrupted', async () => {
+it('rolls back a migration that fails', async () => {
   await expect(prepareDatabase(database, [...MIGRATIONS, BROKEN_MIGRATION])).rejects.toThrow();
 
   expect(await countRows(database, 'responses')).toBe(88);
 });
 
-it('runs an interrupted migration again from its start', async () => {
+it('runs a failed migration again from its first statement', async () => {
   await prepareDatabase(database, [...MIGRATIONS, BROKEN_MIGRATION]).catch(() => {});
 
   await prepareDatabase(database, [...MIGRATIONS, ['CREATE TABLE added (id TEXT)']]);
