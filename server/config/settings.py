@@ -146,15 +146,21 @@ DATABASES = {
     },
 }
 
+# The connection for a transaction that consists of one insert.
+INSERT_DATABASE_ALIAS = "default"
+
 USES_SQLITE = DATABASES["default"]["ENGINE"] == "django.db.backends.sqlite3"
 if USES_SQLITE:
-    DATABASES["default"]["OPTIONS"] = {
+    sqlite_options = {
         # FULL syncs each commit before its 201 is sent; secure_delete zeroes deleted rows.
         "init_command": "PRAGMA journal_mode=WAL; PRAGMA synchronous=FULL; PRAGMA secure_delete=ON",
-        # SQLite ignores select_for_update(); taking the write lock at BEGIN replaces it.
-        "transaction_mode": "IMMEDIATE",
         "timeout": 20,
     }
+    # SQLite ignores select_for_update(); taking the write lock at BEGIN replaces it.
+    DATABASES["default"]["OPTIONS"] = {**sqlite_options, "transaction_mode": "IMMEDIATE"}
+    # This connection takes the lock at the insert, so no worker waits while the ORM builds SQL.
+    INSERT_DATABASE_ALIAS = "insert"
+    DATABASES[INSERT_DATABASE_ALIAS] = {**DATABASES["default"], "OPTIONS": sqlite_options}
 
 # The rate limiter caches arrival times by client address, so this cache must stay in memory.
 CACHES = {

@@ -21,6 +21,9 @@ if USES_SQLITE:
     # The default in-memory test database does not lock like a file, which the race tests need.
     test_database_path = Path(tempfile.gettempdir()) / f"leeway-test-{os.getpid()}.sqlite3"
     DATABASES["default"]["TEST"] = {"NAME": str(test_database_path)}
+    # A second connection would wait for the transaction that wraps a test. test_crashes.py uses it.
+    del DATABASES["insert"]
+    INSERT_DATABASE_ALIAS = "default"
 
 STATIC_ROOT = None
 STORAGES["staticfiles"] = {"BACKEND": "django.contrib.staticfiles.storage.StaticFilesStorage"}

@@ -3,7 +3,7 @@ from django.db.models import F
 from django.utils import timezone
 
 from organizations.codes import normalize_code
-from organizations.models import Survey, is_survey_open
+from organizations.models import Survey, TeamCode, is_survey_open
 
 CODE_CACHE_TIMEOUT_SECONDS = 600
 
@@ -12,18 +12,18 @@ _SURVEYS_BY_CODES = (
     Survey.objects.select_for_update(of=["self"])
     .alias(organization_code=F("organization__code"), team_code=F("team_codes__code"))
     .order_by()
-    .values_list("is_finalized", "closes_on", "team_codes")
+    .values_list("id", "is_finalized", "closes_on", "team_codes")
 )
 
 
 def find_cached_team_code_id(*, organization_code: str, team_code: str) -> int | None:
-    """Return a recent result of find_open_team_code_id(). Using it needs no lock.
+    """Look in the survey that find_open_team_code_id() found recently. The result needs no lock.
 
     Only a survey that closes after today is cached. A survey is never shortened, so it stays
     open for at least a day longer than its entry lasts.
     """
-    team_code_id: int | None = cache.get(_build_cache_key(organization_code, team_code))
-    return team_code_id
+    ids_by_code: dict[str | None, int] = cache.get(_build_cache_key(organization_code), {})
+    return ids_by_code.get(normalize_code(team_code))
 
 
 def find_open_team_code_id(*, organization_code: str, team_code: str) -> int | None:
@@ -39,15 +39,19 @@ def find_open_team_code_id(*, organization_code: str, team_code: str) -> int | N
     rows = _SURVEYS_BY_CODES.filter(
         organization_code=normalized_organization_code, team_code=normalized_team_code
     )
-    for is_finalized, closes_on, team_code_id in rows:
+    for survey_id, is_finalized, closes_on, team_code_id in rows:
         if is_survey_open(is_finalized=is_finalized, closes_on=closes_on):
             if closes_on > timezone.localdate():
-                cache_key = _build_cache_key(organization_code, team_code)
-                cache.set(cache_key, team_code_id, CODE_CACHE_TIMEOUT_SECONDS)
+                _cache_team_codes(organization_code, survey_id)
             return team_code_id
     return None
 
 
-def _build_cache_key(organization_code: str, team_code: str) -> str:
+def _cache_team_codes(organization_code: str, survey_id: int) -> None:
+    ids_by_code = dict(TeamCode.objects.filter(survey=survey_id).values_list("code", "id"))
+    cache.set(_build_cache_key(organization_code), ids_by_code, CODE_CACHE_TIMEOUT_SECONDS)
+
+
+def _build_cache_key(organization_code: str) -> str:
     # The slice keeps an oversized code, which matches no entry, within the cache's key limit.
-    return f"codes:{normalize_code(organization_code)}:{normalize_code(team_code)}"[:100]
+    return f"team_codes:{normalize_code(organization_code)}"[:100]

@@ -41,13 +41,23 @@ class Submission(models.Model):
     target = models.CharField(max_length=8, choices=Target)
     month = models.CharField(max_length=7)
     scale_means = models.JSONField()
-    team_code = models.ForeignKey(TeamCode, models.PROTECT, null=True, related_name="submissions")
+    team_code = models.ForeignKey(
+        TeamCode, models.PROTECT, null=True, related_name="submissions", db_index=False
+    )
 
     objects = UnerasedManager()
     including_erased = models.Manager["Submission"]()
 
     class Meta:
         default_permissions = ()
+        indexes = [
+            # Partial, so that a research submission or an erased one costs no index page.
+            models.Index(
+                name="submission_team_code",
+                fields=["team_code"],
+                condition=models.Q(team_code__isnull=False),
+            ),
+        ]
         constraints = [
             models.CheckConstraint(
                 name="team_code_only_for_company",

@@ -34,9 +34,10 @@ class SubmissionSerializer(serializers.Serializer[Any]):
     orgCode = StringField(required=False, help_text=CODE_HELP_TEXT)
     teamCode = StringField(required=False, help_text=CODE_HELP_TEXT)
 
-    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+    def to_internal_value(self, data: dict[str, Any]) -> dict[str, Any]:
+        attrs: dict[str, Any] = super().to_internal_value(data)
         errors = {
-            **self._find_unknown_field_errors(),
+            **self._find_unknown_field_errors(data),
             **self._find_code_errors(attrs),
             **self._find_scale_errors(attrs),
         }
@@ -44,8 +45,8 @@ class SubmissionSerializer(serializers.Serializer[Any]):
             raise serializers.ValidationError(errors)
         return attrs
 
-    def _find_unknown_field_errors(self) -> dict[str, list[str]]:
-        return {name: ["Unknown field."] for name in self.initial_data if name not in self.fields}
+    def _find_unknown_field_errors(self, data: dict[str, Any]) -> dict[str, list[str]]:
+        return {name: ["Unknown field."] for name in data if name not in self.fields}
 
     def _find_code_errors(self, attrs: dict[str, Any]) -> dict[str, list[str]]:
         target = attrs["target"]

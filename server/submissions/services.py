@@ -1,7 +1,8 @@
 import hashlib
 from collections.abc import Mapping
 
-from django.db import transaction
+from django.conf import settings
+from django.db import DEFAULT_DB_ALIAS, transaction
 
 from organizations.selectors import find_cached_team_code_id, find_open_team_code_id
 from submissions.models import Submission, Target
@@ -26,27 +27,25 @@ def store_submission(
     """
     key = calculate_submission_key(submission_id)
     submission = Submission(id=key, target=target, month=month, scale_means=scale_means)
-    if target == Target.RESEARCH:
-        _insert_unless_stored(submission)
-        return
-
     codes = {"organization_code": organization_code, "team_code": team_code}
-    submission.team_code_id = find_cached_team_code_id(**codes)
-    if submission.team_code_id is not None:
-        _insert_unless_stored(submission)
+    if target == Target.COMPANY:
+        submission.team_code_id = find_cached_team_code_id(**codes)
+    if target == Target.RESEARCH or submission.team_code_id is not None:
+        _insert_unless_stored(submission, settings.INSERT_DATABASE_ALIAS)
         return
 
     with transaction.atomic():
         submission.team_code_id = find_open_team_code_id(**codes)
         if submission.team_code_id is not None:
-            _insert_unless_stored(submission)
+            _insert_unless_stored(submission, DEFAULT_DB_ALIAS)
         elif not Submission.including_erased.filter(pk=key).exists():
             raise UnknownCodeError
 
 
-def _insert_unless_stored(submission: Submission) -> None:
+def _insert_unless_stored(submission: Submission, database_alias: str) -> None:
     # With a caught IntegrityError instead, PostgreSQL would log each retry with its time.
-    Submission.objects.bulk_create([submission], ignore_conflicts=True)
+    submissions = Submission.including_erased.db_manager(database_alias)
+    submissions.bulk_create([submission], ignore_conflicts=True)
 
 
 def calculate_submission_key(submission_id: str) -> int:

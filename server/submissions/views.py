@@ -18,6 +18,8 @@ class UnknownCode(APIException):
 
 class SubmissionView(APIView):
     throttle_classes = [AnonRateThrottle]
+    # Shared, as run_validation() keeps no state and each new instance copies every field.
+    serializer = SubmissionSerializer()
 
     @extend_schema(
         operation_id="createSubmission",
@@ -33,9 +35,7 @@ class SubmissionView(APIView):
         },
     )
     def post(self, request: Request) -> Response:
-        serializer = SubmissionSerializer(data=request.data)
-        serializer.is_valid(raise_exception=True)
-        payload = serializer.validated_data
+        payload = self.serializer.run_validation(request.data)
         try:
             store_submission(
                 submission_id=payload["submissionId"],

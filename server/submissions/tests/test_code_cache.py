@@ -1,7 +1,14 @@
 from datetime import UTC, datetime, time, timedelta
 
+from organizations.services import create_missing_team_codes
 from submissions.models import Submission
 from testing.intake import create_company_payload, post_submission
+
+
+def add_team(organization):
+    team = organization.teams.create(name="Sales")
+    create_missing_team_codes(organization=organization)
+    return team.codes.get()
 
 
 def test_second_submission_of_a_team_takes_one_query(team_code, django_assert_num_queries):
@@ -12,6 +19,26 @@ def test_second_submission_of_a_team_takes_one_query(team_code, django_assert_nu
         post_submission(payload)
 
     assert Submission.objects.filter(team_code=team_code).count() == 2
+
+
+def test_one_submission_caches_the_codes_of_all_teams(team_code, django_assert_num_queries):
+    other_team_code = add_team(team_code.survey.organization)
+    post_submission(create_company_payload(team_code))
+    payload = create_company_payload(other_team_code)
+
+    with django_assert_num_queries(1):
+        post_submission(payload)
+
+    assert Submission.objects.filter(team_code=other_team_code).count() == 1
+
+
+def test_team_added_after_caching_is_accepted(team_code):
+    post_submission(create_company_payload(team_code))
+    new_team_code = add_team(team_code.survey.organization)
+
+    post_submission(create_company_payload(new_team_code))
+
+    assert Submission.objects.filter(team_code=new_team_code).count() == 1
 
 
 def test_cached_team_code_still_needs_its_organization_code(team_code):

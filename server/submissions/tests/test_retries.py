@@ -1,7 +1,7 @@
 from concurrent.futures import ThreadPoolExecutor, wait
 
 import pytest
-from django.db import DatabaseError, transaction
+from django.db import DatabaseError, connection, transaction
 
 from organizations.models import Survey
 from submissions.models import Submission, erase_submissions
@@ -48,15 +48,17 @@ def test_submission_id_stays_usable_after_an_unknown_code(team_code):
     assert Submission.objects.count() == 1
 
 
-def test_submission_id_stays_usable_after_a_failed_write(monkeypatch):
+def test_submission_id_stays_usable_after_a_failed_write():
     def raise_database_error(*args, **kwargs):
         raise DatabaseError
 
     payload = create_research_payload()
-    with monkeypatch.context() as patch:
-        patch.setattr(Submission.objects, "bulk_create", raise_database_error)
-        with pytest.raises(DatabaseError):
-            post_submission(payload)
+    with (
+        pytest.raises(DatabaseError),
+        transaction.atomic(),
+        connection.execute_wrapper(raise_database_error),
+    ):
+        post_submission(payload)
 
     post_submission(payload)
 
