@@ -1,19 +1,23 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Animated, View } from 'react-native';
 
 import { createStylesHook } from './theme/ThemeProvider';
 import { radius } from './theme/tokens';
 import { useAnimatedNumber } from './theme/useAnimatedNumber';
 
-/** Decorative: the text beside it states the progress. */
-export function ProgressBar({ fraction }: { fraction: number }): ReactElement {
+// Memoized, because each render of an animated view rebuilds its animation nodes.
+const Track = memo(function Track({ scaleX }: { scaleX: Animated.Value }): ReactElement {
   const styles = useStyles();
-  const scaleX = useAnimatedNumber(fraction);
   return (
     <View aria-hidden style={styles.track}>
       <Animated.View style={[styles.fill, { transform: [{ scaleX }] }]} />
     </View>
   );
+});
+
+/** Decorative: the text beside it states the progress. */
+export function ProgressBar({ fraction }: { fraction: number }): ReactElement {
+  return <Track scaleX={useAnimatedNumber(fraction)} />;
 }
 
 const useStyles = createStylesHook(colors => ({

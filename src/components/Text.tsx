@@ -1,7 +1,7 @@
-import type { ReactElement, Ref } from 'react';
+import { memo, type ReactElement, type Ref } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
-import { useTheme } from './theme/ThemeProvider';
+import { createStylesHook } from './theme/ThemeProvider';
 import { MAX_FONT_SCALES, typography, type ColorName, type TextVariant } from './theme/tokens';
 
 interface TextProps extends NativeTextProps {
@@ -11,30 +11,34 @@ interface TextProps extends NativeTextProps {
   centered?: boolean;
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   color = 'text',
   centered = false,
   style,
   ...props
 }: TextProps): ReactElement {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       style={[
         variantStyles[variant],
         styles.base,
-        { color: colors[color] },
+        colorStyles[color],
         centered && styles.centered,
         style,
       ]}
       {...props}
     />
   );
-}
+});
 
 const variantStyles = StyleSheet.create(typography);
+
+const useColorStyles = createStylesHook(colors =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
 
 const styles = StyleSheet.create({
   // Text in a row wraps only if it may shrink.

@@ -10,7 +10,7 @@ const SECONDS_PER_ITEM = 8;
 /** Response values by item ID. */
 export type Responses = Partial<Record<string, ResponseValue>>;
 
-export interface OpenAssessment {
+interface OpenAssessment {
   id: string;
   status: 'in_progress';
   jobContext: JobContext | null;
@@ -61,4 +61,12 @@ export function findNextBlock(blocks: Block[], responses: Responses): Block | un
   const findByStatus = (status: Progress['status']): Block | undefined =>
     blocks.find(block => calculateProgress(block.items, responses).status === status);
   return findByStatus('inProgress') ?? findByStatus('notStarted');
+}
+
+export function getItemAt(items: Item[], itemIndex: number): Item {
+  const item = items[itemIndex];
+  if (!item) {
+    throw new RangeError(`itemIndex must be below ${items.length}, received ${itemIndex}`);
+  }
+  return item;
 }

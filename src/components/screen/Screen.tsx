@@ -1,22 +1,14 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ScreenFrame, useContentStyle, type ScreenFrameProps } from './ScreenFrame';
+import { ScrollViewContext } from './ScrollReset';
 import { FocusedFieldContext, useFocusedFieldScroll } from './useFocusedFieldScroll';
 
-interface ScreenProps extends ScreenFrameProps {
-  /** The screen scrolls to the top when this changes. */
-  scrollResetKey?: string | number;
-}
-
-export function Screen({ children, scrollResetKey, ...frameProps }: ScreenProps): ReactElement {
+export function Screen({ children, ...frameProps }: ScreenFrameProps): ReactElement {
   const contentStyle = useContentStyle({ hasFooter: frameProps.footer !== undefined });
   const { scrollViewRef, contentRef, setFocusedField, handleViewportLayout } =
     useFocusedFieldScroll();
-
-  useEffect(() => {
-    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
-  }, [scrollViewRef, scrollResetKey]);
 
   return (
     <ScreenFrame {...frameProps}>
@@ -29,7 +21,9 @@ export function Screen({ children, scrollResetKey, ...frameProps }: ScreenProps)
         contentContainerStyle={styles.scrollContent}
       >
         <View ref={contentRef} collapsable={false} style={contentStyle}>
-          <FocusedFieldContext value={setFocusedField}>{children}</FocusedFieldContext>
+          <ScrollViewContext value={scrollViewRef}>
+            <FocusedFieldContext value={setFocusedField}>{children}</FocusedFieldContext>
+          </ScrollViewContext>
         </View>
       </ScrollView>
     </ScreenFrame>

@@ -1,6 +1,5 @@
 import { useEffect, useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Animated, StyleSheet, View } from 'react-native';
+import { Animated, StyleSheet, type View } from 'react-native';
 
 import { Text } from '../../components/Text';
 import { spacing } from '../../components/theme/tokens';
@@ -8,14 +7,14 @@ import { useAnimatedNumber } from '../../components/theme/useAnimatedNumber';
 import { useDependencies } from '../../services/dependencies';
 
 interface ItemPromptProps {
+  id: string;
   text: string;
-  position: string;
+  label: string;
   compact: boolean;
 }
 
 /** Slides in and takes the screen reader's focus when it mounts. */
-export function ItemPrompt({ text, position, compact }: ItemPromptProps): ReactElement {
-  const { t } = useTranslation();
+export function ItemPrompt({ id, text, label, compact }: ItemPromptProps): ReactElement {
   const { screenReader } = useDependencies();
   const promptRef = useRef<View>(null);
   const opacity = useAnimatedNumber(1, 0);
@@ -28,25 +27,20 @@ export function ItemPrompt({ text, position, compact }: ItemPromptProps): ReactE
   }, [screenReader]);
 
   return (
-    <Animated.View style={[styles.container, { opacity, transform: [{ translateX }] }]}>
-      <View
-        ref={promptRef}
-        accessible
-        role="heading"
-        aria-label={`${position}. ${t('questionnaire.period')}: ${text}`}
-        style={[styles.prompt, !compact && styles.spacious]}
-      >
-        <Text variant="caption" color="textMuted">
-          {t('questionnaire.period')}
-        </Text>
-        <Text variant={compact ? 'heading' : 'title'}>{text}</Text>
-      </View>
+    <Animated.View
+      ref={promptRef}
+      accessible
+      role="heading"
+      aria-label={label}
+      style={[styles.prompt, { opacity, transform: [{ translateX }] }]}
+    >
+      <Text id={id} variant={compact ? 'heading' : 'title'}>
+        {text}
+      </Text>
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1 },
   prompt: { outlineWidth: 0 },
-  spacious: { gap: spacing.sm, paddingTop: spacing.lg },
 });

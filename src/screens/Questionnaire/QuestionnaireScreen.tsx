@@ -5,16 +5,18 @@ import { Screen } from '../../components/screen/Screen';
 import { useContent } from '../../services/content/ContentContext';
 import { useResponses } from '../../services/queries/responses';
 import { getById } from '../../utils/content';
+import { ItemIndexContext, SelectedValueContext } from './contexts';
 import { QuestionnaireView } from './QuestionnaireView';
-import { SelectedValueContext } from './SelectedValueContext';
 import { useQuestionnaire, type QuestionnaireOptions } from './useQuestionnaire';
 
 function Questionnaire(options: QuestionnaireOptions): ReactElement {
-  const { selectedValue, ...state } = useQuestionnaire(options);
+  const { itemIndex, selectedValue, ...actions } = useQuestionnaire(options);
   return (
-    <SelectedValueContext value={selectedValue}>
-      <QuestionnaireView block={options.block} {...state} />
-    </SelectedValueContext>
+    <ItemIndexContext value={itemIndex}>
+      <SelectedValueContext value={selectedValue}>
+        <QuestionnaireView block={options.block} {...actions} />
+      </SelectedValueContext>
+    </ItemIndexContext>
   );
 }
 

@@ -9,17 +9,23 @@ import { MIN_TOUCH_SIZE, radius, spacing } from '../../components/theme/tokens';
 import { Touchable } from '../../components/Touchable';
 import { RESPONSE_VALUES, type ResponseValue } from '../../utils/assessment';
 
-const FrequencyMeter = memo(function FrequencyMeter({ value }: { value: number }): ReactElement {
+const OptionLabel = memo(function OptionLabel({ value }: { value: ResponseValue }): ReactElement {
+  const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View style={styles.meter}>
-      {RESPONSE_VALUES.map(level => (
-        <View
-          key={level}
-          style={[styles.bar, { height: 3 + level * 3 }, level <= value && styles.filledBar]}
-        />
-      ))}
-    </View>
+    <>
+      <Text variant="bodyStrong" style={styles.label}>
+        {t(`questionnaire.options.${value}`)}
+      </Text>
+      <View style={styles.meter}>
+        {RESPONSE_VALUES.map(level => (
+          <View
+            key={level}
+            style={[styles.bar, { height: 3 + level * 3 }, level <= value && styles.filledBar]}
+          />
+        ))}
+      </View>
+    </>
   );
 });
 
@@ -36,7 +42,6 @@ export const ResponseOption = memo(function ResponseOption({
   compact,
   onSelect,
 }: ResponseOptionProps): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   return (
     <Touchable
@@ -46,10 +51,7 @@ export const ResponseOption = memo(function ResponseOption({
       style={[styles.option, compact && styles.compact, checked && styles.checked]}
     >
       <SelectionMark shape="circle" checked={checked} />
-      <Text variant="bodyStrong" style={styles.label}>
-        {t(`questionnaire.options.${value}`)}
-      </Text>
-      <FrequencyMeter value={value} />
+      <OptionLabel value={value} />
     </Touchable>
   );
 });

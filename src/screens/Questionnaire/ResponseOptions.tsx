@@ -1,8 +1,8 @@
 import { useContext, type ReactElement } from 'react';
 
 import { RESPONSE_VALUES, type ResponseValue } from '../../utils/assessment';
+import { SelectedValueContext } from './contexts';
 import { ResponseOption } from './ResponseOption';
-import { SelectedValueContext } from './SelectedValueContext';
 
 interface ResponseOptionsProps {
   compact: boolean;

@@ -4,11 +4,12 @@ import useLatestCallback from 'use-latest-callback';
 
 import { useFinishAssessment } from '../../components/assessment/useFinishAssessment';
 import { DOUBLE_TAP_INTERVAL_MS } from '../../components/theme/tokens';
+import type { ItemResponse } from '../../services/database/responses';
 import { useDependencies } from '../../services/dependencies';
 import { useSaveResponse } from '../../services/queries/responses';
-import { findResumeIndex, isBlockDone } from '../../utils/assessment';
+import { findResumeIndex, getItemAt, isBlockDone } from '../../utils/assessment';
 import type { Responses, ResponseValue } from '../../utils/assessment';
-import type { Block, Item } from '../../utils/content';
+import type { Block } from '../../utils/content';
 
 export interface QuestionnaireOptions {
   assessmentId: string;
@@ -17,13 +18,15 @@ export interface QuestionnaireOptions {
 }
 
 /** The functions keep their identity, so that a tap renders only the controls that it changes. */
-export interface QuestionnaireState {
-  item: Item;
-  itemIndex: number;
-  selectedValue: ResponseValue | undefined;
+export interface QuestionnaireActions {
   selectValue(value: ResponseValue): void;
   goToPrevious(): void;
   goToNext(): void;
+}
+
+interface QuestionnaireState extends QuestionnaireActions {
+  itemIndex: number;
+  selectedValue: ResponseValue | undefined;
 }
 
 export function useQuestionnaire({
@@ -33,22 +36,26 @@ export function useQuestionnaire({
 }: QuestionnaireOptions): QuestionnaireState {
   const navigation = useNavigation();
   const { haptics, clock } = useDependencies();
-  const { mutateAsync: saveResponse, isPending, variables } = useSaveResponse(assessmentId);
+  const { mutateAsync: saveResponse } = useSaveResponse(assessmentId);
   const finishAssessment = useFinishAssessment();
   const [itemIndex, setItemIndex] = useState(() => findResumeIndex(block, responses));
+  // Shown before it is stored.
+  const [tappedResponse, setTappedResponse] = useState<ItemResponse | null>(null);
   // Reset by an answer, so that only two presses of Next in a row count as a double tap.
   const lastNextTimeMs = useRef(-Infinity);
 
-  const item = block.items[itemIndex];
-  if (!item) {
-    throw new RangeError(`itemIndex must be below ${block.items.length}, received ${itemIndex}`);
-  }
+  const item = getItemAt(block.items, itemIndex);
 
   const selectValue = useLatestCallback((value: ResponseValue) => {
     lastNextTimeMs.current = -Infinity;
     haptics.playSelection();
-    // The user may have moved on before the write fails, so return to this item.
-    saveResponse({ itemId: item.id, value }).catch(() => setItemIndex(itemIndex));
+    const response = { itemId: item.id, value };
+    setTappedResponse(response);
+    saveResponse(response).catch(() => {
+      setTappedResponse(null);
+      // The user may have moved on before the write fails, so return to this item.
+      setItemIndex(itemIndex);
+    });
   });
 
   const finishBlock = (): void =>
@@ -79,7 +86,7 @@ export function useQuestionnaire({
     setItemIndex(itemIndex - 1);
   });
 
-  const isSavingItem = isPending && variables.itemId === item.id;
-  const selectedValue = isSavingItem ? variables.value : responses[item.id];
-  return { item, itemIndex, selectedValue, selectValue, goToPrevious, goToNext };
+  const selectedValue =
+    tappedResponse?.itemId === item.id ? tappedResponse.value : responses[item.id];
+  return { itemIndex, selectedValue, selectValue, goToPrevious, goToNext };
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { NoResultsState } from '../../components/assessment/NoResultsState';
 import { Screen } from '../../components/screen/Screen';
+import { ScrollReset } from '../../components/screen/ScrollReset';
 import { TabTitle } from '../../components/screen/TabTitle';
 import { Text } from '../../components/Text';
 import { useAppSelector } from '../../redux/store';
@@ -37,7 +38,8 @@ export function ResultsScreen(): ReactElement {
 
   const { assessment } = results;
   return (
-    <Screen scrollResetKey={assessment.id}>
+    <Screen>
+      <ScrollReset resetKey={assessment.id} />
       <TabTitle title={t('tabs.Results')}>
         <AssessmentChip assessment={assessment} />
       </TabTitle>

@@ -7,6 +7,7 @@ import { Lock } from '../../components/icons';
 import { Notice } from '../../components/Notice';
 import { OperatorNotice } from '../../components/OperatorNotice';
 import { Screen } from '../../components/screen/Screen';
+import { ScrollReset } from '../../components/screen/ScrollReset';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import type { Server } from '../../services/dependencies';
@@ -38,7 +39,6 @@ export function ShareForm({ header, server, results, submissions }: ShareFormPro
   return (
     <Screen
       header={header}
-      scrollResetKey={attemptCount}
       footer={
         showsForm ? (
           <Button
@@ -52,6 +52,7 @@ export function ShareForm({ header, server, results, submissions }: ShareFormPro
         )
       }
     >
+      <ScrollReset resetKey={attemptCount} />
       <StatusHeadline submissions={submissions} compact={showsForm} isSending={isSending} />
       {showsForm && (
         <Text variant="caption" color="textMuted">

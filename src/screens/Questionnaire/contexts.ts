@@ -1,6 +1,8 @@
+/** These values are not props, so that a tap renders the parts that change and not the screen. */
 import { createContext } from 'react';
 
 import type { ResponseValue } from '../../utils/assessment';
 
-/** Not a prop, so that an answer renders its options and Next, and not the whole screen. */
+export const ItemIndexContext = createContext(0);
+
 export const SelectedValueContext = createContext<ResponseValue | undefined>(undefined);
