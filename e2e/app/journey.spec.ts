@@ -75,3 +75,16 @@ test('the focused field stays visible when a keyboard shrinks the viewport', asy
 
   await expect(page.getByRole('textbox')).toBeInViewport({ ratio: 1 });
 });
+
+test('Next scrolls to the top of the next item', async ({ app, page }) => {
+  await app.launch('allAnswered');
+  await app.openBlock('work_content');
+  await app.press('Change my answers');
+  await page.setViewportSize({ width: 390, height: 420 });
+  await page.getByRole('radio').last().click();
+  await expect(app.findByText('Item 1 of 16')).not.toBeInViewport();
+
+  await app.press(/^Next$/);
+
+  await expect(app.findByText('Item 2 of 16')).toBeInViewport();
+});

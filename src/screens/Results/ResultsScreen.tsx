@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NoResultsState } from '../../components/assessment/NoResultsState';
+import { Deferred } from '../../components/Deferred';
 import { Screen } from '../../components/screen/Screen';
 import { ScrollReset } from '../../components/screen/ScrollReset';
 import { TabTitle } from '../../components/screen/TabTitle';
@@ -47,11 +48,13 @@ export function ResultsScreen(): ReactElement {
       <SummaryCard scores={results.scores} />
       <MostRelevant results={results} />
       <ResultsActions assessmentId={assessment.id} />
-      <AllScales results={results} />
-      <Reflections assessmentId={assessment.id} />
-      <Text variant="caption" color="textMuted" centered>
-        {t('results.disclaimer')}
-      </Text>
+      <Deferred>
+        <AllScales results={results} />
+        <Reflections assessmentId={assessment.id} />
+        <Text variant="caption" color="textMuted" centered>
+          {t('results.disclaimer')}
+        </Text>
+      </Deferred>
     </Screen>
   );
 }

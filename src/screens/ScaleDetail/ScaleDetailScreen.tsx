@@ -6,6 +6,7 @@ import { ArticleList } from '../../components/ArticleList';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { MessageCircle } from '../../components/icons';
+import { Deferred } from '../../components/Deferred';
 import { MeasureCard } from '../../components/measures/MeasureCard';
 import { TipCard } from '../../components/results/TipCard';
 import { Header } from '../../components/screen/Header';
@@ -43,20 +44,27 @@ export function ScaleDetailScreen({ route }: Props): ReactElement {
       <ScoreCard score={score} />
       {trend.length >= 2 && <TrendChart kind={scale.kind} points={trend} />}
       <TipCard score={score} />
-      <Section title={t('scale.measures')}>
-        {rankedMeasures.map(({ measure }) => (
-          <MeasureCard key={measure.id} measure={measure} assessmentId={assessmentId} />
-        ))}
-      </Section>
-      <Section title={t('scale.talkingPoint.title')}>
-        <Card tone="primary">
-          <Badge plain tone="primary" glyph={MessageCircle} label={t('scale.talkingPoint.label')} />
-          <Text selectable>{t('common.quote', { text: scale.talkingPoint })}</Text>
-        </Card>
-      </Section>
-      <Section title={t('scale.articles')}>
-        <ArticleList articles={articles.filter(({ scaleIds }) => scaleIds?.includes(scaleId))} />
-      </Section>
+      <Deferred>
+        <Section title={t('scale.measures')}>
+          {rankedMeasures.map(({ measure }) => (
+            <MeasureCard key={measure.id} measure={measure} assessmentId={assessmentId} />
+          ))}
+        </Section>
+        <Section title={t('scale.talkingPoint.title')}>
+          <Card tone="primary">
+            <Badge
+              plain
+              tone="primary"
+              glyph={MessageCircle}
+              label={t('scale.talkingPoint.label')}
+            />
+            <Text selectable>{t('common.quote', { text: scale.talkingPoint })}</Text>
+          </Card>
+        </Section>
+        <Section title={t('scale.articles')}>
+          <ArticleList articles={articles.filter(({ scaleIds }) => scaleIds?.includes(scaleId))} />
+        </Section>
+      </Deferred>
     </Screen>
   );
 }
