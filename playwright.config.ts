@@ -1,13 +1,19 @@
 import { defineConfig } from '@playwright/test';
 
 import { CHROMIUM_LAUNCH_OPTIONS } from './e2e/support/chromium';
-import { PREVIEW_PORT, PREVIEW_URL, SERVER_PORT, SERVER_URL } from './e2e/support/environment';
-
-const RUN_DIRECTORY = `${__dirname}/build/e2e-${SERVER_PORT}`;
+import {
+  PREVIEW_PORT,
+  PREVIEW_URL,
+  RUN_DIRECTORY,
+  SERVER_DATA_DIRECTORY,
+  SERVER_PORT,
+  SERVER_URL,
+} from './e2e/support/environment';
+import { PHONE_VIEWPORT } from './e2e/support/viewports';
 
 const environment = {
   LEEWAY_DEV_PORT: String(SERVER_PORT),
-  LEEWAY_DEV_DATA_DIRECTORY: `${RUN_DIRECTORY}/server`,
+  LEEWAY_DEV_DATA_DIRECTORY: SERVER_DATA_DIRECTORY,
 };
 
 export default defineConfig({
@@ -20,7 +26,7 @@ export default defineConfig({
   reporter: 'list',
   use: {
     baseURL: PREVIEW_URL,
-    viewport: { width: 390, height: 844 },
+    viewport: PHONE_VIEWPORT,
     locale: 'en-GB',
     actionTimeout: 30_000,
     launchOptions: CHROMIUM_LAUNCH_OPTIONS,

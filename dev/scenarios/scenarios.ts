@@ -32,11 +32,11 @@ const MIXED_MEANS: Means = {
 
 type Seeder = (database: Database, content: Content) => Promise<unknown>;
 
-function seedOpen(responseCount: number, means = MIXED_MEANS): Seeder {
+function createOpenSeeder(responseCount: number, means = MIXED_MEANS): Seeder {
   return (database, content) => createOpenAssessment(database, content, { responseCount, means });
 }
 
-function seedCompleted(getMean: (kind: ScaleKind) => number): Seeder {
+function createCompletedSeeder(getMean: (kind: ScaleKind) => number): Seeder {
   return (database, content) => {
     const means = Object.fromEntries(content.scales.map(({ id, kind }) => [id, getMean(kind)]));
     return createCompletedAssessment(database, content, { means });
@@ -55,7 +55,7 @@ function createEarlierMeans({ scales }: Content, age: number): Means {
   );
 }
 
-export function seedHistory(assessmentCount: number, intervalDays: number): Seeder {
+export function createHistorySeeder(assessmentCount: number, intervalDays: number): Seeder {
   return async (database, content) => {
     let latestId = '';
     for (let age = assessmentCount - 1; age >= 0; age--) {
@@ -77,16 +77,16 @@ export function seedHistory(assessmentCount: number, intervalDays: number): Seed
 export const SCENARIOS = {
   freshInstall: null,
   notStarted: async () => {},
-  halfAnswered: seedOpen(24),
-  neutralBlock: seedOpen(16, {}),
-  allAnswered: seedOpen(88),
-  completed: seedHistory(1, 0),
-  noDevelopmentField: seedCompleted(kind => (kind === 'resource' ? 4 : 2.75)),
-  noBufferZone: seedCompleted(kind => (kind === 'resource' ? 2.75 : 4)),
-  allNeutral: seedCompleted(() => 3),
-  twoOnOneDay: seedHistory(2, 0.01),
-  yearOfHistory: seedHistory(4, 91),
-  fiveYearsOfHistory: seedHistory(60, 30),
+  halfAnswered: createOpenSeeder(24),
+  neutralBlock: createOpenSeeder(16, {}),
+  allAnswered: createOpenSeeder(88),
+  completed: createHistorySeeder(1, 0),
+  noDevelopmentField: createCompletedSeeder(kind => (kind === 'resource' ? 4 : 2.75)),
+  noBufferZone: createCompletedSeeder(kind => (kind === 'resource' ? 2.75 : 4)),
+  allNeutral: createCompletedSeeder(() => 3),
+  twoOnOneDay: createHistorySeeder(2, 0.01),
+  yearOfHistory: createHistorySeeder(4, 91),
+  fiveYearsOfHistory: createHistorySeeder(60, 30),
 } satisfies Record<string, Seeder | null>;
 
 export type ScenarioName = keyof typeof SCENARIOS;

@@ -25,7 +25,7 @@ export class TestPhone {
   /** Decides for each write of the app whether it fails. */
   shouldFailWrite: () => boolean = () => false;
   /** Writes wait for this promise. */
-  writeGate: Promise<void> = Promise.resolve();
+  writeBarrier: Promise<void> = Promise.resolve();
 
   readonly haptics = { playSelection: jest.fn() };
   readonly splashScreen = { hide: jest.fn() };
@@ -46,11 +46,11 @@ export class TestPhone {
     return phone;
   }
 
-  seedOpen(responseCount: number, means?: Means): Promise<string> {
+  seedOpenAssessment(responseCount: number, means?: Means): Promise<string> {
     return createOpenAssessment(this.database, content, { responseCount, means, date: this.now });
   }
 
-  seedCompleted(means?: Means, date = this.now): Promise<string> {
+  seedCompletedAssessment(means?: Means, date = this.now): Promise<string> {
     return createCompletedAssessment(this.database, content, { means, date });
   }
 
@@ -83,7 +83,7 @@ export class TestPhone {
           ? Promise.reject(new Error('simulated read failure'))
           : this.database.query(sql, parameters),
       executeBatch: async statements => {
-        await this.writeGate;
+        await this.writeBarrier;
         return injectWriteFailures(this.database, this.shouldFailWrite).executeBatch(statements);
       },
     };

@@ -20,7 +20,7 @@ export async function flushUpdates(): Promise<void> {
 }
 
 /** Waits until the control is enabled, presses it, and waits for the immediate effects. */
-export async function press(name: TextMatch, role = 'button'): Promise<void> {
+export async function pressControl(name: TextMatch, role = 'button'): Promise<void> {
   fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
   await flushUpdates();
 }
@@ -44,27 +44,27 @@ export async function openTab(name: keyof typeof en.tabs): Promise<void> {
 
 export async function openInfoRow(name: string): Promise<void> {
   await openTab('Info');
-  await press(name);
+  await pressControl(name);
 }
 
 export async function openScale(scaleId: string): Promise<void> {
   const { name, kind } = getById(content.scales, scaleId);
   await openTab('Results');
-  await press(en.kind[kind].plural, 'radio');
-  await press(new RegExp(`^${name}:`));
+  await pressControl(en.kind[kind].plural, 'radio');
+  await pressControl(new RegExp(`^${name}:`));
 }
 
 export async function openMeasure(measureId: string): Promise<void> {
   const { scaleIds, title } = getById(content.measures, measureId);
   await openScale(scaleIds[0]!);
-  await press(title);
+  await pressControl(title);
 }
 
 /** Answers each item on screen in turn, and presses Next or Finish. */
 export async function answerItems(items: Item[], responses: Responses): Promise<void> {
   for (const item of items) {
     await screen.findByText(item.text);
-    await press(en.questionnaire.options[responses[item.id]!], 'radio');
-    await press(/^(Next|Finish)$/);
+    await pressControl(en.questionnaire.options[responses[item.id]!], 'radio');
+    await pressControl(/^(Next|Finish)$/);
   }
 }

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import demo from '../server/demo.json';
 import { startStubServer, type StubServer } from '../stubServer/stubServer';
-import { openTab, press, typeText } from './actions';
+import { openTab, pressControl, typeText } from './actions';
 import { TestPhone } from './TestPhone';
 
 /** Returns a phone with one completed assessment, and the stub server that it shares with. */
@@ -10,26 +10,26 @@ export async function createSharingPhone(): Promise<{ phone: TestPhone; stub: St
   const stub = await startStubServer();
   const phone = await TestPhone.create();
   phone.serverUrl = stub.url;
-  await phone.seedCompleted({ time_pressure: 4.5 });
+  await phone.seedCompletedAssessment({ time_pressure: 4.5 });
   return { phone, stub };
 }
 
 export async function openShare(): Promise<void> {
   await openTab('Results');
-  await press('Share');
+  await pressControl('Share');
 }
 
 export function consentToResearch(): Promise<void> {
-  return press('Share with research', 'switch');
+  return pressControl('Share with research', 'switch');
 }
 
 export async function consentToCompany(teamCode = demo.teamCode): Promise<void> {
-  await press('Share with my company', 'switch');
+  await pressControl('Share with my company', 'switch');
   await typeText('Organisation code', demo.organizationCode);
   await typeText('Team code', teamCode);
 }
 
 export async function sendAndWaitForText(expectedText: string | RegExp): Promise<void> {
-  await press('Send');
+  await pressControl('Send');
   await screen.findAllByText(expectedText);
 }

@@ -5,13 +5,13 @@ import path from 'node:path';
 import type { Page } from '@playwright/test';
 
 import demo from '../../dev/server/demo.json';
-import { SERVER_PORT } from '../support/environment';
+import { SERVER_DATA_DIRECTORY } from '../support/environment';
 
 export type Role = keyof typeof demo.logins;
 
 export const VALID_PASSWORD = 'compass meadow tide';
 
-const MAIL_DIRECTORY = path.join(__dirname, `../../build/e2e-${SERVER_PORT}/server/mail`);
+const MAIL_DIRECTORY = path.join(SERVER_DATA_DIRECTORY, 'mail');
 
 export function createUniqueEmail(): string {
   return `${randomUUID().slice(0, 8)}@example.org`;

@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { openTab, press } from '../../dev/testing/actions';
+import { openTab, pressControl } from '../../dev/testing/actions';
 import { TestPhone } from '../../dev/testing/TestPhone';
 
 let phone: TestPhone;
 
 beforeEach(async () => {
   phone = await TestPhone.create();
-  await phone.seedCompleted();
+  await phone.seedCompletedAssessment();
 });
 
 it('hides the splash screen once the first screen is ready', async () => {
@@ -37,7 +37,7 @@ describe('a database that fails to open', () => {
   it('opens with its data unchanged on a retry', async () => {
     phone.failsToOpen = false;
 
-    await press('Try again');
+    await pressControl('Try again');
 
     expect(await screen.findByText('All five blocks done')).toBeOnTheScreen();
   });
@@ -69,7 +69,7 @@ describe('an error while rendering a screen', () => {
   it('is recovered from by a retry', async () => {
     phone.failsToRead = false;
 
-    await press('Try again');
+    await pressControl('Try again');
 
     expect(await screen.findByText('Your data')).toBeOnTheScreen();
   });

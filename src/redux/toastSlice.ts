@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-export type ToastMessage = 'writeFailed' | 'deleteFailed' | 'linkFailed';
+type ToastMessage = 'writeFailed' | 'deleteFailed' | 'linkFailed';
 
 const initialState: { message: ToastMessage | null } = { message: null };
 

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { press } from '../../../dev/testing/actions';
+import { pressControl } from '../../../dev/testing/actions';
 import { countRows } from '../../../dev/testing/testDatabase';
 import { TestPhone } from '../../../dev/testing/TestPhone';
 import { countCompletedAssessments } from '../../services/database/assessments';
@@ -12,7 +12,7 @@ beforeEach(async () => {
 });
 
 it('shows the status of each block', async () => {
-  await phone.seedOpen(24);
+  await phone.seedOpenAssessment(24);
 
   await phone.launch();
 
@@ -26,7 +26,7 @@ it('shows the status of each block', async () => {
 it('lets the user start with a later block', async () => {
   await phone.launch();
 
-  await press('Your workplace');
+  await pressControl('Your workplace');
 
   expect(await screen.findByText('Item 1 of 16')).toBeOnTheScreen();
 });
@@ -43,30 +43,30 @@ it('starts one assessment on a double tap', async () => {
 });
 
 it('keeps the responses if discarding is declined', async () => {
-  await phone.seedOpen(24);
+  await phone.seedOpenAssessment(24);
   await phone.launch();
 
-  await press('Start new analysis');
-  await press('Keep my answers');
+  await pressControl('Start new analysis');
+  await pressControl('Keep my answers');
 
   expect(await countRows(phone.database, 'responses')).toBe(24);
 });
 
 it('deletes the responses once discarding is confirmed', async () => {
-  await phone.seedOpen(24);
+  await phone.seedOpenAssessment(24);
   await phone.launch();
 
-  await press('Start new analysis');
-  await press('Discard and start again');
+  await pressControl('Start new analysis');
+  await pressControl('Discard and start again');
 
   expect(await countRows(phone.database, 'responses')).toBe(0);
 });
 
 describe('starting a new assessment after a completed one', () => {
   beforeEach(async () => {
-    await phone.seedCompleted();
+    await phone.seedCompletedAssessment();
     await phone.launch();
-    await press('Start new analysis');
+    await pressControl('Start new analysis');
   });
 
   it('needs no confirmation', async () => {
@@ -81,19 +81,19 @@ describe('starting a new assessment after a completed one', () => {
 });
 
 it('offers to finish an assessment that was closed after its last response', async () => {
-  await phone.seedOpen(88, { time_pressure: 5 });
+  await phone.seedOpenAssessment(88, { time_pressure: 5 });
   await phone.launch();
 
-  await press('Finish analysis');
+  await pressControl('Finish analysis');
 
   expect(await screen.findByText(/Your main focus/)).toBeOnTheScreen();
 });
 
 it('opens the top quick win in one tap', async () => {
-  await phone.seedCompleted({ time_pressure: 5 });
+  await phone.seedCompletedAssessment({ time_pressure: 5 });
   await phone.launch();
 
-  await press('Sort your tasks');
+  await pressControl('Sort your tasks');
 
   expect(await screen.findByText('Why it helps')).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { openInfoRow, press } from '../../../dev/testing/actions';
+import { openInfoRow, pressControl } from '../../../dev/testing/actions';
 import { TestPhone } from '../../../dev/testing/TestPhone';
 
 async function openHelpLines(regionCode: string): Promise<void> {
@@ -18,7 +18,7 @@ function listRegions(): string[] {
 it("lists the device's region first", async () => {
   await openHelpLines('CH');
 
-  await press('Other countries');
+  await pressControl('Other countries');
 
   expect(listRegions()).toEqual(['Switzerland', 'Germany']);
 });
@@ -33,7 +33,7 @@ it('calls a help line on a tap', async () => {
   jest.mocked(Linking.openURL).mockResolvedValue(undefined);
   await openHelpLines('DE');
 
-  await press(/^Call TelefonSeelsorge/);
+  await pressControl(/^Call TelefonSeelsorge/);
 
   expect(Linking.openURL).toHaveBeenLastCalledWith('tel:08001110111');
 });
@@ -42,7 +42,7 @@ it('shows an alert if the device cannot call', async () => {
   jest.mocked(Linking.openURL).mockRejectedValue(new Error('no handler'));
   await openHelpLines('DE');
 
-  await press(/^Call TelefonSeelsorge/);
+  await pressControl(/^Call TelefonSeelsorge/);
 
   expect(screen.getByRole('alert')).toHaveTextContent(/No app on this device/);
 });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createResponses, type Means } from '../../../dev/scenarios/seed';
-import { answerItems, press, typeText } from '../../../dev/testing/actions';
+import { answerItems, pressControl, typeText } from '../../../dev/testing/actions';
 import { content } from '../../../dev/testing/content';
 import { TestPhone } from '../../../dev/testing/TestPhone';
 import { readReflections } from '../../services/database/reflections';
@@ -17,16 +17,16 @@ beforeEach(async () => {
 });
 
 async function openFeedback(means?: Means): Promise<string> {
-  const assessmentId = await phone.seedOpen(16, means);
+  const assessmentId = await phone.seedOpenAssessment(16, means);
   await phone.launch();
-  await press('Your tasks');
+  await pressControl('Your tasks');
   await screen.findByText(/^Block 1 of 5 done/);
   return assessmentId;
 }
 
 it('shows the tip of a demand with mean 4.5 (acceptance check 3)', async () => {
   await phone.launch();
-  await press('Your tasks');
+  await pressControl('Your tasks');
 
   await answerItems(content.blocks[0]!.items, createResponses(content, { emotional_demands: 4.5 }));
 
@@ -50,16 +50,16 @@ it('shows the highest priority of an all-neutral block', async () => {
 it('navigates to the next block', async () => {
   await openFeedback();
 
-  await press('Next block');
+  await pressControl('Next block');
 
   expect(await screen.findByText('Item 1 of 20')).toBeOnTheScreen();
 });
 
 it('offers no way to change the responses of a completed assessment', async () => {
-  await phone.seedCompleted();
+  await phone.seedCompletedAssessment();
   await phone.launch();
 
-  await press('Your tasks');
+  await pressControl('Your tasks');
 
   expect(await screen.findByText(AUTONOMY.tip)).toBeOnTheScreen();
   expect(screen.queryByText('Change my answers')).toBeNull();
@@ -71,7 +71,7 @@ describe('the reflection', () => {
     await typeText(AUTONOMY.reflectionQuestion, 'The rota');
 
     await phone.restart();
-    await press('Your tasks');
+    await pressControl('Your tasks');
 
     expect(await screen.findByDisplayValue('The rota')).toBeOnTheScreen();
   });
@@ -80,8 +80,8 @@ describe('the reflection', () => {
     await openFeedback();
     await typeText(AUTONOMY.reflectionQuestion, 'The rota');
 
-    await press('Back to overview');
-    await press('Your tasks');
+    await pressControl('Back to overview');
+    await pressControl('Your tasks');
 
     expect(await screen.findByDisplayValue('The rota')).toBeOnTheScreen();
   });
@@ -97,7 +97,7 @@ describe('the reflection', () => {
     phone.shouldFailWrite = () => true;
     await typeText(AUTONOMY.reflectionQuestion, 'The rota');
 
-    await press('Back to overview');
+    await pressControl('Back to overview');
 
     expect(screen.getByText('Leave without your note?')).toBeOnTheScreen();
   });
@@ -108,7 +108,7 @@ describe('the reflection', () => {
     await typeText(AUTONOMY.reflectionQuestion, 'The rota');
     phone.shouldFailWrite = () => false;
 
-    await press('Save again');
+    await pressControl('Save again');
 
     expect(await readReflections(phone.database, assessmentId)).toEqual({
       work_content: 'The rota',

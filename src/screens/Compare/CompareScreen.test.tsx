@@ -1,17 +1,23 @@
 import { screen } from '@testing-library/react-native';
 
-import { openTab, press, pressInSheet } from '../../../dev/testing/actions';
+import { openTab, pressControl, pressInSheet } from '../../../dev/testing/actions';
 import { content } from '../../../dev/testing/content';
 import { TestPhone } from '../../../dev/testing/TestPhone';
 
 beforeEach(async () => {
   const phone = await TestPhone.create();
-  await phone.seedCompleted({ autonomy: 1 }, new Date(2026, 3, 1));
-  await phone.seedCompleted({ autonomy: 4, time_pressure: 4.5 }, new Date(2027, 0, 10, 8, 15));
-  await phone.seedCompleted({ autonomy: 3.25, time_pressure: 3.25 }, new Date(2027, 0, 10, 17, 45));
+  await phone.seedCompletedAssessment({ autonomy: 1 }, new Date(2026, 3, 1));
+  await phone.seedCompletedAssessment(
+    { autonomy: 4, time_pressure: 4.5 },
+    new Date(2027, 0, 10, 8, 15),
+  );
+  await phone.seedCompletedAssessment(
+    { autonomy: 3.25, time_pressure: 3.25 },
+    new Date(2027, 0, 10, 17, 45),
+  );
   await phone.launch();
   await openTab('Results');
-  await press('Compare');
+  await pressControl('Compare');
   await screen.findByText(/got better/);
 });
 
@@ -19,14 +25,14 @@ it('shows the delta of every scale (acceptance check 7)', async () => {
   const expectedDeltas: Record<string, string> = { autonomy: '−0.75', time_pressure: '−1.25' };
 
   for (const { id, name, kind } of content.scales) {
-    await press(kind === 'resource' ? 'Resources' : 'Demands', 'radio');
+    await pressControl(kind === 'resource' ? 'Resources' : 'Demands', 'radio');
     const row = screen.getByLabelText(new RegExp(`^${name}:`));
     expect(row).toHaveTextContent(new RegExp(`${expectedDeltas[id] ?? '0.00'}$`));
   }
 });
 
 it('labels a decreased demand as better', async () => {
-  await press('Demands', 'radio');
+  await pressControl('Demands', 'radio');
 
   expect(screen.getByText('4.50 to 3.25 · Better')).toBeOnTheScreen();
 });
@@ -41,7 +47,7 @@ it('shows the time of two assessments with the same date', () => {
 });
 
 it('compares with the selected earlier assessment', async () => {
-  await press('Earlier');
+  await pressControl('Earlier');
 
   await pressInSheet('Earlier analysis', /1 Apr 2026/, 'radio');
 
@@ -49,7 +55,7 @@ it('compares with the selected earlier assessment', async () => {
 });
 
 it('keeps the pair in chronological order', async () => {
-  await press('Later');
+  await pressControl('Later');
 
   await pressInSheet('Later analysis', /1 Apr 2026/, 'radio');
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { openInfoRow, openTab, press, pressInSheet } from '../../../dev/testing/actions';
+import { openInfoRow, openTab, pressControl, pressInSheet } from '../../../dev/testing/actions';
 import { TestPhone } from '../../../dev/testing/TestPhone';
 import { addFavorite } from '../../services/database/favorites';
 
@@ -8,9 +8,9 @@ let phone: TestPhone;
 
 beforeEach(async () => {
   phone = await TestPhone.create();
-  await phone.seedCompleted({ time_pressure: 5 }, new Date(2026, 3, 1));
-  await phone.seedCompleted({ interruptions: 5 }, new Date(2026, 6, 1));
-  await phone.seedCompleted({ recognition: 1 }, new Date(2026, 9, 1));
+  await phone.seedCompletedAssessment({ time_pressure: 5 }, new Date(2026, 3, 1));
+  await phone.seedCompletedAssessment({ interruptions: 5 }, new Date(2026, 6, 1));
+  await phone.seedCompletedAssessment({ recognition: 1 }, new Date(2026, 9, 1));
   await addFavorite(phone.database, 'plan_your_day', phone.now);
   await phone.launch();
 });
@@ -18,16 +18,16 @@ beforeEach(async () => {
 async function deleteAssessments(...dates: string[]): Promise<void> {
   await openInfoRow('Past analyses');
   for (const date of dates) {
-    await press(new RegExp(`^Delete the analysis of ${date}`));
-    await press('Delete analysis');
+    await pressControl(new RegExp(`^Delete the analysis of ${date}`));
+    await pressControl('Delete analysis');
   }
-  await press('Back');
+  await pressControl('Back');
 }
 
 it('opens the results of a past assessment', async () => {
   await openInfoRow('Past analyses');
 
-  await press(/^1 Apr 2026/);
+  await pressControl(/^1 Apr 2026/);
 
   expect(await screen.findByText('Your main focus: High time pressure')).toBeOnTheScreen();
 });
@@ -35,15 +35,15 @@ it('opens the results of a past assessment', async () => {
 it('keeps an assessment if deleting is declined', async () => {
   await openInfoRow('Past analyses');
 
-  await press(/^Delete the analysis of 1 Apr 2026/);
-  await press('Keep it');
+  await pressControl(/^Delete the analysis of 1 Apr 2026/);
+  await pressControl('Keep it');
 
   expect(screen.getByText(/^1 Apr 2026/)).toBeOnTheScreen();
 });
 
 it('shows the latest results once the selected assessment is deleted', async () => {
   await openInfoRow('Past analyses');
-  await press(/^1 Apr 2026/);
+  await pressControl(/^1 Apr 2026/);
 
   await deleteAssessments('1 Apr 2026');
   await openTab('Results');
@@ -62,14 +62,14 @@ it('recommends for the previous assessment once the latest is deleted', async ()
 
 it('compares the latest two once a compared assessment is deleted', async () => {
   await openTab('Results');
-  await press('Compare');
-  await press('Earlier');
+  await pressControl('Compare');
+  await pressControl('Earlier');
   await pressInSheet('Earlier analysis', /1 Apr 2026/, 'radio');
-  await press('Back');
+  await pressControl('Back');
 
   await deleteAssessments('1 Apr 2026');
   await openTab('Results');
-  await press('Compare');
+  await pressControl('Compare');
 
   expect(await screen.findByText('1 Jul 2026')).toBeOnTheScreen();
 });

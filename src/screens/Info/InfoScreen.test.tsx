@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { openInfoRow, openTab, press, pressInSheet } from '../../../dev/testing/actions';
+import { openInfoRow, openTab, pressControl, pressInSheet } from '../../../dev/testing/actions';
 import { createTestCompanyPayload } from '../../../dev/testing/payloads';
 import { listNonEmptyTables } from '../../../dev/testing/testDatabase';
 import { TestPhone } from '../../../dev/testing/TestPhone';
@@ -14,7 +14,7 @@ let phone: TestPhone;
 beforeEach(async () => {
   phone = await TestPhone.create();
   const { database, now } = phone;
-  const id = await phone.seedCompleted();
+  const id = await phone.seedCompletedAssessment();
   await saveReflection(database, id, { blockId: 'work_content', text: 'A note' }, now);
   await saveConsent(database, id, [createTestCompanyPayload()], now);
   await saveCheckedIndexes(database, 'plan_your_day', [0]);
@@ -47,7 +47,7 @@ it('shows no cached results after deleting all data', async () => {
   await openTab('Results');
   await deleteAllData();
 
-  await press('Get started');
+  await pressControl('Get started');
   await openTab('Results');
 
   expect(await screen.findByText(/^Complete all five blocks to see/)).toBeOnTheScreen();
@@ -55,13 +55,13 @@ it('shows no cached results after deleting all data', async () => {
 
 it('resets the filters after deleting all data', async () => {
   await openTab('Results');
-  await press('Demands', 'radio');
+  await pressControl('Demands', 'radio');
   await deleteAllData();
-  await press('Get started');
-  await phone.seedCompleted();
+  await pressControl('Get started');
+  await phone.seedCompletedAssessment();
   // Starting an assessment makes the app read the seeded one.
-  await press('Start');
-  await press('Close');
+  await pressControl('Start');
+  await pressControl('Close');
 
   await openTab('Results');
 
@@ -72,7 +72,7 @@ it('empties no table if deleting is declined', async () => {
   const expectedTableNames = await listNonEmptyTables(phone.database);
   await openInfoRow('Delete all data');
 
-  await press('Keep my data');
+  await pressControl('Keep my data');
 
   expect(await listNonEmptyTables(phone.database)).toEqual(expectedTableNames);
 });

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { openMeasure, press } from '../../../dev/testing/actions';
+import { openMeasure, pressControl } from '../../../dev/testing/actions';
 import { content } from '../../../dev/testing/content';
 import { TestPhone } from '../../../dev/testing/TestPhone';
 import { getById, type Clip } from '../../utils/content';
@@ -14,7 +14,7 @@ let phone: TestPhone;
 beforeEach(async () => {
   phone = await TestPhone.create();
   phone.serverUrl = 'https://server.test';
-  await phone.seedCompleted();
+  await phone.seedCompletedAssessment();
   await phone.launch();
   await openMeasure(CLIP.id);
 });
@@ -32,7 +32,7 @@ function emitMediaEvent(name: string, ...eventArguments: unknown[]): void {
 }
 
 async function playToPosition(positionSeconds: number): Promise<void> {
-  await press('Play');
+  await pressControl('Play');
   emitMediaEvent('onLoad');
   emitMediaEvent('onProgress', positionSeconds);
 }
@@ -42,13 +42,13 @@ it('mounts no media view before Play', () => {
 });
 
 it('streams the clip from the server', async () => {
-  await press('Play');
+  await pressControl('Play');
 
   expect(queryMediaView()).toHaveProp('uri', 'https://server.test/media/evening-breathing.m4a');
 });
 
 it('shows buffering until the clip has loaded', async () => {
-  await press('Play');
+  await pressControl('Play');
 
   expect(screen.getByText('Loading…')).toBeOnTheScreen();
 });
@@ -64,7 +64,7 @@ it('announces the cue of the current position', async () => {
 it('pauses the media view on Pause', async () => {
   await playToPosition(5);
 
-  await press('Pause');
+  await pressControl('Pause');
 
   expect(queryMediaView()).toHaveProp('paused', true);
 });
@@ -80,7 +80,7 @@ it('offers Play after the system interrupts', async () => {
 it('rewinds no further than the start', async () => {
   await playToPosition(5);
 
-  await press('Back 15 seconds');
+  await pressControl('Back 15 seconds');
 
   expect(phone.seek).toHaveBeenLastCalledWith(0);
 });
@@ -99,7 +99,7 @@ it('replays from the start', async () => {
   await playToPosition(299);
   emitMediaEvent('onEnd');
 
-  await press('Play again');
+  await pressControl('Play again');
 
   expect(phone.seek).toHaveBeenLastCalledWith(0);
 });
@@ -107,13 +107,13 @@ it('replays from the start', async () => {
 it('stops playback on leaving the screen', async () => {
   await playToPosition(5);
 
-  await press('Back');
+  await pressControl('Back');
 
   expect(queryMediaView()).toBeNull();
 });
 
 it('shows the connection message after an error', async () => {
-  await press('Play');
+  await pressControl('Play');
 
   emitMediaEvent('onError');
 
@@ -121,7 +121,7 @@ it('shows the connection message after an error', async () => {
 });
 
 it('shows the text of the cues after an error', async () => {
-  await press('Play');
+  await pressControl('Play');
 
   emitMediaEvent('onError');
 
@@ -132,7 +132,7 @@ it('resumes at the same position on a retry', async () => {
   await playToPosition(42);
   emitMediaEvent('onError');
 
-  await press('Try again');
+  await pressControl('Try again');
   emitMediaEvent('onLoad');
 
   expect(phone.seek).toHaveBeenLastCalledWith(42);

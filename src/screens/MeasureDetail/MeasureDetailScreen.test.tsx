@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { openMeasure, press } from '../../../dev/testing/actions';
+import { openMeasure, pressControl } from '../../../dev/testing/actions';
 import { content } from '../../../dev/testing/content';
 import { TestPhone } from '../../../dev/testing/TestPhone';
 import { getById, type TextMeasure } from '../../utils/content';
@@ -11,7 +11,7 @@ let phone: TestPhone;
 
 beforeEach(async () => {
   phone = await TestPhone.create();
-  await phone.seedCompleted();
+  await phone.seedCompletedAssessment();
   await phone.launch();
 });
 
@@ -31,7 +31,7 @@ it('shows the days of a programme', async () => {
 
 it('keeps a checked step across a restart', async () => {
   await openMeasure('plan_your_day');
-  await press(FIRST_STEP_TITLE, 'checkbox');
+  await pressControl(FIRST_STEP_TITLE, 'checkbox');
 
   await phone.restart();
   await openMeasure('plan_your_day');
@@ -41,9 +41,9 @@ it('keeps a checked step across a restart', async () => {
 
 it('resets a checklist', async () => {
   await openMeasure('plan_your_day');
-  await press(FIRST_STEP_TITLE, 'checkbox');
+  await pressControl(FIRST_STEP_TITLE, 'checkbox');
 
-  await press('Clear all ticks');
+  await pressControl('Clear all ticks');
 
   expect(screen.queryByRole('checkbox', { checked: true })).toBeNull();
 });

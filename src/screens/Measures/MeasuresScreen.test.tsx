@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import type { Means } from '../../../dev/scenarios/seed';
-import { openTab, press } from '../../../dev/testing/actions';
+import { openTab, pressControl } from '../../../dev/testing/actions';
 import { content } from '../../../dev/testing/content';
 import { TestPhone } from '../../../dev/testing/TestPhone';
 
@@ -14,7 +14,7 @@ beforeEach(async () => {
 });
 
 async function openMeasures(means: Means = { time_pressure: 5 }): Promise<void> {
-  await phone.seedCompleted(means);
+  await phone.seedCompletedAssessment(means);
   await phone.launch();
   await openTab('Measures');
   await screen.findByText(/^Chosen for your results/);
@@ -36,11 +36,11 @@ it('shows its empty state on a fresh install (acceptance check 1)', async () => 
 describe('a favorite measure (acceptance check 6)', () => {
   beforeEach(async () => {
     await openMeasures();
-    await press('Add Plan a day that fits to favourites');
+    await pressControl('Add Plan a day that fits to favourites');
   });
 
   it('is the only one under the favorites filter', async () => {
-    await press('Favourites', 'checkbox');
+    await pressControl('Favourites', 'checkbox');
 
     expect(listShownTitles()).toEqual(['Plan a day that fits']);
   });
@@ -49,7 +49,7 @@ describe('a favorite measure (acceptance check 6)', () => {
     await phone.restart();
 
     await openTab('Measures');
-    await press('Favourites', 'checkbox');
+    await pressControl('Favourites', 'checkbox');
 
     expect(listShownTitles()).toEqual(['Plan a day that fits']);
   });
@@ -59,7 +59,7 @@ it('reverts a favorite whose write fails', async () => {
   await openMeasures();
   phone.shouldFailWrite = () => true;
 
-  await press('Add Plan a day that fits to favourites');
+  await pressControl('Add Plan a day that fits to favourites');
 
   expect(screen.getByLabelText('Add Plan a day that fits to favourites')).toBeOnTheScreen();
 });
@@ -73,8 +73,8 @@ it('starts with the scale that has the highest priority', async () => {
 it('combines the type and quick win filters', async () => {
   await openMeasures();
 
-  await press('Guide', 'radio');
-  await press('Quick wins', 'checkbox');
+  await pressControl('Guide', 'radio');
+  await pressControl('Quick wins', 'checkbox');
 
   expect(listShownTitles()).toEqual(['Ask for a hand']);
 });
@@ -82,16 +82,16 @@ it('combines the type and quick win filters', async () => {
 it('explains an empty favorites list', async () => {
   await openMeasures();
 
-  await press('Favourites', 'checkbox');
+  await pressControl('Favourites', 'checkbox');
 
   expect(screen.getByText('No favourites yet')).toBeOnTheScreen();
 });
 
 it('clears filters that match nothing', async () => {
   await openMeasures();
-  await press('Audio', 'radio');
+  await pressControl('Audio', 'radio');
 
-  await press('Clear filters');
+  await pressControl('Clear filters');
 
   expect(listShownTitles()).toContain('Plan a day that fits');
 });

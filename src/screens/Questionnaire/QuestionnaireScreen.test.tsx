@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { flushUpdates, press } from '../../../dev/testing/actions';
+import { flushUpdates, pressControl } from '../../../dev/testing/actions';
 import { content } from '../../../dev/testing/content';
 import { TestPhone } from '../../../dev/testing/TestPhone';
 import { countCompletedAssessments } from '../../services/database/assessments';
@@ -15,31 +15,31 @@ beforeEach(async () => {
 });
 
 async function resumeAfter(responseCount: number): Promise<string> {
-  const assessmentId = await phone.seedOpen(responseCount);
+  const assessmentId = await phone.seedOpenAssessment(responseCount);
   await phone.launch();
-  await press(/^(Start|Continue)$/);
+  await pressControl(/^(Start|Continue)$/);
   await screen.findByText(/^Item/);
   return assessmentId;
 }
 
-/** Holds back all writes until the returned function is called. */
-function holdWrites(): () => Promise<void> {
-  let openGate = (): void => {};
-  phone.writeGate = new Promise(resolve => {
-    openGate = resolve;
+/** Blocks all writes until the returned function is called. */
+function blockWrites(): () => Promise<void> {
+  let releaseBarrier = (): void => {};
+  phone.writeBarrier = new Promise(resolve => {
+    releaseBarrier = resolve;
   });
   return () => {
-    openGate();
+    releaseBarrier();
     return flushUpdates();
   };
 }
 
 it('resumes at the first unanswered item after a restart (acceptance check 2)', async () => {
   await resumeAfter(25);
-  await press('Often', 'radio');
+  await pressControl('Often', 'radio');
 
   await phone.restart();
-  await press('How work is organised');
+  await pressControl('How work is organised');
 
   expect(await screen.findByText('Item 11 of 20')).toBeOnTheScreen();
 });
@@ -53,7 +53,7 @@ it('disables Next until the item is answered', async () => {
 it('stays on the item after an answer', async () => {
   await resumeAfter(0);
 
-  await press('Often', 'radio');
+  await pressControl('Often', 'radio');
 
   expect(screen.getByText('Item 1 of 16')).toBeOnTheScreen();
 });
@@ -61,16 +61,16 @@ it('stays on the item after an answer', async () => {
 it('plays a haptic tap on an answer', async () => {
   await resumeAfter(0);
 
-  await press('Often', 'radio');
+  await pressControl('Often', 'radio');
 
   expect(phone.haptics.playSelection).toHaveBeenCalledTimes(1);
 });
 
 it('selects an option before its write has finished', async () => {
   await resumeAfter(0);
-  const releaseWrites = holdWrites();
+  const releaseWrites = blockWrites();
 
-  await press('Often', 'radio');
+  await pressControl('Often', 'radio');
 
   expect(screen.getByRole('radio', { name: 'Often' })).toBeChecked();
   await releaseWrites();
@@ -78,7 +78,7 @@ it('selects an option before its write has finished', async () => {
 
 it('stores the last of several fast taps', async () => {
   const assessmentId = await resumeAfter(0);
-  const releaseWrites = holdWrites();
+  const releaseWrites = blockWrites();
 
   for (const name of ['Never', 'Always', 'Rarely']) {
     fireEvent.press(screen.getByRole('radio', { name }));
@@ -91,50 +91,50 @@ it('stores the last of several fast taps', async () => {
 it('shows the stored answer after Back', async () => {
   await resumeAfter(1);
 
-  await press('Back');
+  await pressControl('Back');
 
   expect(screen.getByRole('radio', { name: 'Sometimes' })).toBeChecked();
 });
 
 it('advances one item on a double tap on Next', async () => {
   await resumeAfter(2);
-  await press('Back');
-  await press('Back');
+  await pressControl('Back');
+  await pressControl('Back');
 
-  await press('Next');
+  await pressControl('Next');
   phone.advanceClock(150);
-  await press('Next');
+  await pressControl('Next');
 
   expect(screen.getByText('Item 2 of 16')).toBeOnTheScreen();
 });
 
 it('advances two items on two separate taps on Next', async () => {
   await resumeAfter(2);
-  await press('Back');
-  await press('Back');
+  await pressControl('Back');
+  await pressControl('Back');
 
-  await press('Next');
+  await pressControl('Next');
   phone.advanceClock(500);
-  await press('Next');
+  await pressControl('Next');
 
   expect(screen.getByText('Item 3 of 16')).toBeOnTheScreen();
 });
 
 it("moves the screen reader's focus to each new item", async () => {
   await resumeAfter(0);
-  await press('Often', 'radio');
+  await pressControl('Often', 'radio');
 
-  await press('Next');
+  await pressControl('Next');
 
   expect(phone.screenReader.focus).toHaveBeenCalledTimes(2);
 });
 
 it('leaves the assessment open after its last answer, until Finish', async () => {
   await resumeAfter(87);
-  await press('Often', 'radio');
+  await pressControl('Often', 'radio');
   expect(await countCompletedAssessments(phone.database)).toBe(0);
 
-  await press('Finish');
+  await pressControl('Finish');
 
   expect(await countCompletedAssessments(phone.database)).toBe(1);
 });
@@ -146,21 +146,21 @@ describe('a failed write', () => {
   });
 
   it('reverts the selection', async () => {
-    await press('Often', 'radio');
+    await pressControl('Often', 'radio');
 
     expect(screen.queryByRole('radio', { checked: true })).toBeNull();
   });
 
   it('tells the user', async () => {
-    await press('Often', 'radio');
+    await pressControl('Often', 'radio');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/That wasn’t saved/);
   });
 
   it('returns to its item if the user has moved on', async () => {
-    const releaseWrites = holdWrites();
-    await press('Often', 'radio');
-    await press('Next');
+    const releaseWrites = blockWrites();
+    await pressControl('Often', 'radio');
+    await pressControl('Next');
 
     await releaseWrites();
 

@@ -1,7 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { createResponses, type Means } from '../../../dev/scenarios/seed';
-import { answerItems, openTab, press, pressInSheet } from '../../../dev/testing/actions';
+import { answerItems, openTab, pressControl, pressInSheet } from '../../../dev/testing/actions';
 import { content } from '../../../dev/testing/content';
 import { TestPhone } from '../../../dev/testing/TestPhone';
 import { palettes } from '../../components/theme/tokens';
@@ -15,7 +15,7 @@ beforeEach(async () => {
 });
 
 async function openResults(means?: Means): Promise<void> {
-  await phone.seedCompleted(means);
+  await phone.seedCompletedAssessment(means);
   await phone.launch();
   await openTab('Results');
   await screen.findByText('Most relevant');
@@ -49,12 +49,12 @@ describe('a resource with mean 1 (acceptance check 4)', () => {
 it('counts a reversed 5 as 1 (acceptance check 5)', async () => {
   const reversedItem = getById(content.scales, 'self_efficacy').items.find(item => item.reversed)!;
   const responses = { ...createResponses(content, {}), [reversedItem.id]: 5 as const };
-  await phone.seedOpen(72);
+  await phone.seedOpenAssessment(72);
   await phone.launch();
-  await press('Continue');
+  await pressControl('Continue');
 
   await answerItems(content.blocks[4]!.items, responses);
-  await press('See your results');
+  await pressControl('See your results');
 
   // (3 + 3 + 3 + 1) / 4
   expect(await screen.findByLabelText(/^Confidence with change: 2.50 of 5/)).toBeOnTheScreen();
@@ -63,7 +63,7 @@ it('counts a reversed 5 as 1 (acceptance check 5)', async () => {
 it('switches from resources to demands', async () => {
   await openResults();
 
-  await press('Demands', 'radio');
+  await pressControl('Demands', 'radio');
 
   expect(screen.getByText('Time pressure')).toBeOnTheScreen();
   expect(screen.queryByText('Recognition')).toBeNull();
@@ -89,11 +89,14 @@ it('offers no comparison with one assessment', async () => {
 
 describe('with an earlier assessment', () => {
   beforeEach(async () => {
-    const earlierId = await phone.seedCompleted({ time_pressure: 5 }, new Date(2026, 9, 12));
+    const earlierId = await phone.seedCompletedAssessment(
+      { time_pressure: 5 },
+      new Date(2026, 9, 12),
+    );
     const reflection = { blockId: 'work_content', text: 'October note' };
     await saveReflection(phone.database, earlierId, reflection, phone.now);
     await openResults({ autonomy: 1 });
-    await press(/Choose another analysis/);
+    await pressControl(/Choose another analysis/);
     await pressInSheet('Choose an analysis', /12 Oct 2026/, 'radio');
   });
 
@@ -106,7 +109,7 @@ describe('with an earlier assessment', () => {
   });
 
   it('returns to the latest assessment', async () => {
-    await press('Show the latest');
+    await pressControl('Show the latest');
 
     expect(await screen.findByText('10 Jan 2027')).toBeOnTheScreen();
   });

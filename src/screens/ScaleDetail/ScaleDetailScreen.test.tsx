@@ -10,7 +10,7 @@ const TIME_PRESSURE = getById(content.scales, 'time_pressure');
 async function openWithHistory(means: number[]): Promise<void> {
   const phone = await TestPhone.create();
   for (const [index, mean] of means.entries()) {
-    await phone.seedCompleted({ time_pressure: mean }, new Date(2026, index, 1));
+    await phone.seedCompletedAssessment({ time_pressure: mean }, new Date(2026, index, 1));
   }
   await phone.launch();
   await openScale('time_pressure');

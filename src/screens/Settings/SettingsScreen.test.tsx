@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { openInfoRow, openTab, press } from '../../../dev/testing/actions';
+import { openInfoRow, openTab, pressControl } from '../../../dev/testing/actions';
 import { CONTENT_BY_LANGUAGE } from '../../../dev/testing/content';
 import { TestPhone } from '../../../dev/testing/TestPhone';
 import { palettes } from '../../components/theme/tokens';
@@ -21,18 +21,18 @@ it("follows the device's language by default", async () => {
 });
 
 it('keeps a response when the language changes in the middle of a block', async () => {
-  await phone.seedOpen(4);
+  await phone.seedOpenAssessment(4);
   await phone.launch();
-  await press('Continue');
-  await press('Often', 'radio');
-  await press('Close');
+  await pressControl('Continue');
+  await pressControl('Often', 'radio');
+  await pressControl('Close');
 
   await openInfoRow('Settings');
-  await press('Deutsch', 'radio');
-  await press('Zurück');
+  await pressControl('Deutsch', 'radio');
+  await pressControl('Zurück');
   await openTab('Analysis');
-  await press('Weiter');
-  await press('Zurück');
+  await pressControl('Weiter');
+  await pressControl('Zurück');
 
   expect(screen.getByText(CONTENT_BY_LANGUAGE.de.blocks[0]!.items[4]!.text)).toBeOnTheScreen();
   expect(screen.getByRole('radio', { name: 'Oft' })).toBeChecked();
@@ -41,7 +41,7 @@ it('keeps a response when the language changes in the middle of a block', async 
 it('keeps the dark appearance across a restart', async () => {
   await phone.launch();
   await openInfoRow('Settings');
-  await press('Dark', 'radio');
+  await pressControl('Dark', 'radio');
 
   await phone.restart();
 
@@ -52,18 +52,18 @@ it('passes the appearance to the system', async () => {
   await phone.launch();
   await openInfoRow('Settings');
 
-  await press('Dark', 'radio');
+  await pressControl('Dark', 'radio');
 
   expect(phone.applyAppearance).toHaveBeenLastCalledWith('dark');
 });
 
 it('reorders the measures for a new job context', async () => {
-  await phone.seedCompleted({ time_pressure: 5 });
+  await phone.seedCompletedAssessment({ time_pressure: 5 });
   await phone.launch();
   await openInfoRow('Settings');
 
-  await press('Field', 'radio');
-  await press('Back');
+  await pressControl('Field', 'radio');
+  await pressControl('Back');
   await openTab('Measures');
 
   const fieldMeasure = getById(CONTENT_BY_LANGUAGE.en.measures, 'field_day_prep');
@@ -75,7 +75,7 @@ it('lists the licenses', async () => {
   await phone.launch();
   await openInfoRow('Settings');
 
-  await press('Licences');
+  await pressControl('Licences');
 
   expect(await screen.findByText('Apache-2.0')).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import type { StubServer } from '../../../dev/stubServer/stubServer';
-import { press } from '../../../dev/testing/actions';
+import { pressControl } from '../../../dev/testing/actions';
 import { content } from '../../../dev/testing/content';
 import {
   consentToCompany,
@@ -77,7 +77,7 @@ it('sends the company exactly the allowed fields', async () => {
 
 it('sends what the preview shows', async () => {
   await consentToCompany('4trw-9hcd ');
-  await press('Show all');
+  await pressControl('Show all');
   const shownRows = screen
     .getAllByTestId('payloadField')
     .map(row =>
@@ -121,7 +121,7 @@ it('sends nothing to either target while a code is missing', async () => {
 
 it('sends research although a withdrawn company consent lacks its codes', async () => {
   await consentToCompany('');
-  await press('Share with my company', 'switch');
+  await pressControl('Share with my company', 'switch');
   await consentToResearch();
 
   await sendAndWaitForText('Sent');
@@ -132,7 +132,7 @@ it('sends research although a withdrawn company consent lacks its codes', async 
 it('asks for consent again for the next assessment', async () => {
   await consentToResearch();
   await sendAndWaitForText('Sent');
-  await phone.seedCompleted();
+  await phone.seedCompletedAssessment();
 
   await phone.restart();
   await openShare();

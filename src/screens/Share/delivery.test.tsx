@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import demo from '../../../dev/server/demo.json';
 import type { StubServer } from '../../../dev/stubServer/stubServer';
-import { flushUpdates, openTab, press, typeText } from '../../../dev/testing/actions';
+import { flushUpdates, openTab, pressControl, typeText } from '../../../dev/testing/actions';
 import {
   consentToCompany,
   consentToResearch,
@@ -47,7 +47,7 @@ it('disables Send while sending', async () => {
   stub.setIntakeMode('slow');
   await consentToResearch();
 
-  await press('Send');
+  await pressControl('Send');
 
   expect(screen.getByRole('button', { name: 'Sending…' })).toBeDisabled();
   await screen.findByText('Sent');
@@ -139,13 +139,13 @@ describe('sending while offline', () => {
   });
 
   it('is sent on Retry', async () => {
-    await press('Retry');
+    await pressControl('Retry');
 
     expect(await screen.findByText('Sent')).toBeOnTheScreen();
   });
 
   it('withdraws the consent on Stop trying', async () => {
-    await press('Stop trying');
+    await pressControl('Stop trying');
 
     expect(await screen.findByRole('switch', { name: 'Share with research' })).not.toBeChecked();
   });
@@ -162,7 +162,7 @@ describe('a reply that is lost after the server stored the row', () => {
   async function retryAfterRestart(): Promise<void> {
     await phone.restart();
     await openShare();
-    await press('Retry');
+    await pressControl('Retry');
     await screen.findByText('Sent');
   }
 
@@ -179,15 +179,15 @@ describe('a reply that is lost after the server stored the row', () => {
   });
 
   it('makes the codes read-only after Stop trying', async () => {
-    await press('Stop trying');
+    await pressControl('Stop trying');
 
-    await press('Share with my company', 'switch');
+    await pressControl('Share with my company', 'switch');
 
     expect(screen.getByLabelText('Team code')).toHaveProp('readOnly', true);
   });
 
   it('leaves one row when shared again after Stop trying', async () => {
-    await press('Stop trying');
+    await pressControl('Stop trying');
     await phone.restart();
     await openShare();
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import type { StubServer } from '../../../dev/stubServer/stubServer';
-import { openInfoRow, press } from '../../../dev/testing/actions';
+import { openInfoRow, pressControl } from '../../../dev/testing/actions';
 import {
   consentToCompany,
   createSharingPhone,
@@ -27,18 +27,18 @@ afterEach(() => stub.close());
 async function shareNextAssessment(teamCode?: string): Promise<void> {
   phone.isConnected = true;
   stub.setIntakeMode('normal');
-  await phone.seedCompleted();
+  await phone.seedCompletedAssessment();
   await phone.restart();
   await openShare();
   await consentToCompany(teamCode);
-  await press('Send');
+  await pressControl('Send');
 }
 
 async function deleteSharedAssessment(): Promise<void> {
-  await press('Done');
+  await pressControl('Done');
   await openInfoRow('Past analyses');
-  await press(/^Delete the analysis/);
-  await press('Delete analysis');
+  await pressControl(/^Delete the analysis/);
+  await pressControl('Delete analysis');
 }
 
 describe('a second assessment for one team code', () => {
@@ -72,7 +72,7 @@ describe('a second assessment for one team code', () => {
   it('is refused if a stopped request may have arrived', async () => {
     stub.setIntakeMode('storeThenDrop');
     await sendAndWaitForText('Pending');
-    await press('Stop trying');
+    await pressControl('Stop trying');
 
     await shareNextAssessment();
 
@@ -82,7 +82,7 @@ describe('a second assessment for one team code', () => {
   it('is accepted if the stopped submission made no request', async () => {
     phone.isConnected = false;
     await sendAndWaitForText('Pending');
-    await press('Stop trying');
+    await pressControl('Stop trying');
 
     await shareNextAssessment();
 

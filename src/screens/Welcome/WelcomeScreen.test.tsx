@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { press } from '../../../dev/testing/actions';
+import { pressControl } from '../../../dev/testing/actions';
 import { TestPhone } from '../../../dev/testing/TestPhone';
 import { findCurrentAssessment } from '../../services/database/assessments';
 
@@ -12,7 +12,7 @@ beforeEach(async () => {
 });
 
 it('is shown on the first launch only', async () => {
-  await press('Get started');
+  await pressControl('Get started');
 
   await phone.restart();
 
@@ -20,18 +20,18 @@ it('is shown on the first launch only', async () => {
 });
 
 it('passes the job context to the first assessment', async () => {
-  await press('Shift', 'radio');
-  await press('Get started');
+  await pressControl('Shift', 'radio');
+  await pressControl('Get started');
 
-  await press('Start');
+  await pressControl('Start');
 
   expect((await findCurrentAssessment(phone.database))?.jobContext).toBe('shift');
 });
 
 it('clears the job context on a second tap', async () => {
-  await press('Shift', 'radio');
+  await pressControl('Shift', 'radio');
 
-  await press('Shift', 'radio');
+  await pressControl('Shift', 'radio');
 
   expect(screen.queryByRole('radio', { checked: true })).toBeNull();
 });

@@ -5,7 +5,7 @@ import type { Database } from './Database';
 
 const MAX_TREND_POINT_COUNT = 60;
 
-export type StoredScore = Omit<ScaleScore, 'scale'> & { scaleId: string };
+type StoredScore = Omit<ScaleScore, 'scale'> & { scaleId: string };
 
 export function listScores(database: Database, assessmentId: string): Promise<StoredScore[]> {
   return database.query<StoredScore>(
