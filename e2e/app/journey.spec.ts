@@ -63,6 +63,24 @@ test('a double click on Next advances one item', async ({ app }) => {
   await expect(app.findByText('Item 2 of 16')).toBeVisible();
 });
 
+test('a second click on Next, queued behind a long task, skips no item', async ({ app, page }) => {
+  await app.launch('notStarted');
+  await app.press(/^Start$/);
+  await page.getByRole('radio').first().click();
+  await expect(app.findByRole(/^Next$/)).toBeEnabled();
+
+  await app.findByRole(/^Next$/).evaluate(async (button: HTMLElement) => {
+    button.click();
+    // React commits the click in a microtask, and the deferred render in a later task.
+    await Promise.resolve();
+    const endTimeMs = Date.now() + 500;
+    while (Date.now() < endTimeMs) {}
+    button.click();
+  });
+
+  await expect(app.findByText('Item 2 of 16')).toBeVisible();
+});
+
 test('the focused field stays visible when a keyboard shrinks the viewport', async ({
   app,
   page,

@@ -21,7 +21,8 @@ if USES_SQLITE:
     # The default in-memory test database does not lock like a file, which the race tests need.
     test_database_path = Path(tempfile.gettempdir()) / f"leeway-test-{os.getpid()}.sqlite3"
     DATABASES["default"]["TEST"] = {"NAME": str(test_database_path)}
-    # A second connection would wait for the transaction that wraps a test. test_crashes.py uses it.
+    # A second connection would wait for the transaction that wraps a test. test_crashes.py
+    # covers it, through gunicorn with the production settings.
     del DATABASES["insert"]
     INSERT_DATABASE_ALIAS = "default"
 

@@ -5,7 +5,7 @@ import { createStylesHook } from './theme/ThemeProvider';
 import { radius } from './theme/tokens';
 import { useAnimatedNumber } from './theme/useAnimatedNumber';
 
-// Memoized, because each render of an animated view rebuilds its animation nodes.
+// Memoized, so that a new fraction starts the animation and renders no view.
 const Track = memo(function Track({ scaleX }: { scaleX: Animated.Value }): ReactElement {
   const styles = useStyles();
   return (

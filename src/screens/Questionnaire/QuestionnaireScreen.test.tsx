@@ -9,9 +9,16 @@ import { readResponses } from '../../services/database/responses';
 const FIRST_ITEM = content.blocks[0]!.items[0]!;
 
 let phone: TestPhone;
+const barrierReleases: (() => void)[] = [];
 
 beforeEach(async () => {
   phone = await TestPhone.create();
+});
+
+// A write that never finishes would keep Jest from exiting.
+afterEach(() => {
+  barrierReleases.splice(0).forEach(releaseBarrier => releaseBarrier());
+  return flushUpdates();
 });
 
 async function resumeAfter(responseCount: number): Promise<string> {
@@ -28,6 +35,7 @@ function blockWrites(): () => Promise<void> {
   phone.writeBarrier = new Promise(resolve => {
     releaseBarrier = resolve;
   });
+  barrierReleases.push(releaseBarrier);
   return () => {
     releaseBarrier();
     return flushUpdates();
@@ -68,12 +76,11 @@ it('plays a haptic tap on an answer', async () => {
 
 it('selects an option before its write has finished', async () => {
   await resumeAfter(0);
-  const releaseWrites = blockWrites();
+  blockWrites();
 
   await pressControl('Often', 'radio');
 
   expect(screen.getByRole('radio', { name: 'Often' })).toBeChecked();
-  await releaseWrites();
 });
 
 it('stores the last of several fast taps', async () => {
@@ -155,6 +162,17 @@ describe('a failed write', () => {
     await pressControl('Often', 'radio');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/That wasn’t saved/);
+  });
+
+  it('keeps a later selection whose write is pending', async () => {
+    const releaseFirstWrite = blockWrites();
+    await pressControl('Never', 'radio');
+    blockWrites();
+    await pressControl('Always', 'radio');
+
+    await releaseFirstWrite();
+
+    expect(screen.getByRole('radio', { name: 'Always' })).toBeChecked();
   });
 
   it('returns to its item if the user has moved on', async () => {

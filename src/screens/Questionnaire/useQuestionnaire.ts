@@ -45,6 +45,8 @@ export function useQuestionnaire({
   const lastNextTimeMs = useRef(-Infinity);
 
   const item = getItemAt(block.items, itemIndex);
+  const selectedValue =
+    tappedResponse?.itemId === item.id ? tappedResponse.value : responses[item.id];
 
   const selectValue = useLatestCallback((value: ResponseValue) => {
     lastNextTimeMs.current = -Infinity;
@@ -52,7 +54,7 @@ export function useQuestionnaire({
     const response = { itemId: item.id, value };
     setTappedResponse(response);
     saveResponse(response).catch(() => {
-      setTappedResponse(null);
+      setTappedResponse(latest => (latest === response ? null : latest));
       // The user may have moved on before the write fails, so return to this item.
       setItemIndex(itemIndex);
     });
@@ -70,7 +72,9 @@ export function useQuestionnaire({
 
   const goToNext = useLatestCallback(() => {
     const timeMs = clock.now().getTime();
-    if (Math.abs(timeMs - lastNextTimeMs.current) < DOUBLE_TAP_INTERVAL_MS) {
+    const isDoubleTap = Math.abs(timeMs - lastNextTimeMs.current) < DOUBLE_TAP_INTERVAL_MS;
+    // The button is disabled one render after an unanswered item appears.
+    if (isDoubleTap || selectedValue === undefined) {
       return;
     }
     lastNextTimeMs.current = timeMs;
@@ -86,7 +90,5 @@ export function useQuestionnaire({
     setItemIndex(itemIndex - 1);
   });
 
-  const selectedValue =
-    tappedResponse?.itemId === item.id ? tappedResponse.value : responses[item.id];
   return { itemIndex, selectedValue, selectValue, goToPrevious, goToNext };
 }

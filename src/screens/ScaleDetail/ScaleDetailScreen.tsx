@@ -44,12 +44,12 @@ export function ScaleDetailScreen({ route }: Props): ReactElement {
       <ScoreCard score={score} />
       {trend.length >= 2 && <TrendChart kind={scale.kind} points={trend} />}
       <TipCard score={score} />
+      <Section title={t('scale.measures')}>
+        {rankedMeasures.map(({ measure }) => (
+          <MeasureCard key={measure.id} measure={measure} assessmentId={assessmentId} />
+        ))}
+      </Section>
       <Deferred>
-        <Section title={t('scale.measures')}>
-          {rankedMeasures.map(({ measure }) => (
-            <MeasureCard key={measure.id} measure={measure} assessmentId={assessmentId} />
-          ))}
-        </Section>
         <Section title={t('scale.talkingPoint.title')}>
           <Card tone="primary">
             <Badge
