@@ -26,6 +26,8 @@ def get_sections(user: User | AnonymousUser) -> list[Section]:
         sections.append(Section("reports", _("Reports"), _get_reports_url(membership)))
     if user.has_perm(RESEARCH_PERMISSION):
         sections.append(Section("research", _("Research"), reverse("research:list")))
+    if user.is_staff:
+        sections.append(Section("admin", _("Administration"), reverse("admin:index")))
     return sections
 
 

@@ -128,6 +128,10 @@ AXES_LOCKOUT_CALLABLE = "accounts.views.show_lockout"
 AXES_LOCKOUT_PARAMETERS = ["username"]
 SILENCED_SYSTEM_CHECKS = ["axes.W006"]
 
+# Invitations
+
+APP_DOWNLOAD_URL = env.str("LEEWAY_APP_DOWNLOAD_URL", default="")
+
 # Email
 
 vars().update(env.email_url("LEEWAY_EMAIL_URL", default="smtp://localhost:25"))

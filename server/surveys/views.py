@@ -1,6 +1,7 @@
 from collections.abc import Iterable
 from datetime import timedelta
 
+from django.conf import settings
 from django.contrib import messages
 from django.core.exceptions import ValidationError
 from django.http import Http404, HttpRequest, HttpResponse
@@ -96,7 +97,11 @@ def show_invitations(
     if team_id is not None:
         team = get_object_or_404(survey.organization.teams, pk=team_id)
         team_codes = get_list_or_404(survey.team_codes, team=team)
-    context = {"survey": survey, "team_codes": team_codes}
+    context = {
+        "survey": survey,
+        "team_codes": team_codes,
+        "download_url": settings.APP_DOWNLOAD_URL,
+    }
     return render(request, "surveys/invitations.html", context)
 
 

@@ -1,7 +1,7 @@
 import re
 
 import pytest
-from pytest_django.asserts import assertContains
+from pytest_django.asserts import assertContains, assertNotContains
 
 from organizations.models import Organization, Role
 from reports.services import create_reports
@@ -142,3 +142,11 @@ def test_deleting_a_team_does_not_widen_its_readers_access(team_reader_client, t
     team.delete()
 
     assert team_reader_client.get("/reports/").status_code == 404
+
+
+def test_header_links_an_operator_to_the_admin(admin_client):
+    assertContains(admin_client.get("/research/"), 'href="/admin/"')
+
+
+def test_header_offers_a_coordinator_no_admin(coordinator_client):
+    assertNotContains(coordinator_client.get("/surveys/"), 'href="/admin/"')

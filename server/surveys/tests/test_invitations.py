@@ -18,6 +18,14 @@ def test_invitation_has_both_codes_and_the_closing_date(coordinator_client, surv
     assertContains(response, date_format(survey.closes_on))
 
 
+def test_invitation_links_to_the_configured_download_page(coordinator_client, survey, settings):
+    settings.APP_DOWNLOAD_URL = "https://example.org/app"
+
+    response = coordinator_client.get(f"/surveys/{survey.pk}/invitations/")
+
+    assertContains(response, 'href="https://example.org/app"')
+
+
 def test_invitation_omits_other_teams(coordinator_client, survey, team, other_team_code):
     response = coordinator_client.get(f"/surveys/{survey.pk}/invitations/{team.pk}/")
 

@@ -13,7 +13,7 @@
       </p>
     </div>
     <ol class="steps">
-      <li><span>{% translate "Install the <strong>Leeway</strong> app on your phone. You need no account." %}</span></li>
+      <li><span>{% translate "Install the <strong>Leeway</strong> app on your phone. You need no account." %}{% if download_url %}<br>{{ download_url|urlize }}{% endif %}</span></li>
       <li><span>{% translate "Answer the five blocks under “Analysis”. You can pause at any time." %}</span></li>
       <li><span>{% translate "Under “Results”, tap “Share” and turn on “Share with my company”." %}</span></li>
       <li><span>{% translate "Enter these two codes and tap “Send”." %}</span></li>
