@@ -3,6 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useCheckedStepCount } from '../../services/queries/checkedSteps';
 import type { Measure, MeasureType } from '../../utils/content';
 import type { ScaleScore } from '../../utils/scoring';
 import { Card } from '../Card';
@@ -43,6 +44,7 @@ export const MeasureCard = memo(function MeasureCard({
   const styles = useStyles();
   const navigation = useNavigation();
   const describeDuration = useDescribeDuration();
+  const checkedCount = useCheckedStepCount(measure.id);
   // Large text needs the width that a thumbnail would take.
   const hasBanner = useTheme().hasLargeText || featured;
 
@@ -75,6 +77,18 @@ export const MeasureCard = memo(function MeasureCard({
             <Text variant="caption" color="textMuted">
               {t(`measureType.${measure.type}`)} · {describeDuration(measure)}
             </Text>
+            {measure.jobContexts && (
+              <Text variant="caption" color="textMuted">
+                {t('measures.jobContexts', {
+                  names: measure.jobContexts.map(name => t(`jobContext.${name}`)).join(', '),
+                })}
+              </Text>
+            )}
+            {checkedCount > 0 && 'steps' in measure && (
+              <Text variant="captionStrong" color="primary">
+                {t('measures.progress', { checkedCount, stepCount: measure.steps.length })}
+              </Text>
+            )}
           </View>
         </View>
       </Touchable>

@@ -140,10 +140,24 @@ it('resumes at the same position on a retry', async () => {
 
 it('treats a stall as a failure', async () => {
   await playToPosition(5);
-  jest.useFakeTimers();
+  // React's scheduler would lose a task that it had queued with a fake of one of these.
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
   emitMediaEvent('onProgress', 6);
 
   act(() => jest.advanceTimersByTime(STALL_TIMEOUT_MS));
 
   expect(screen.getByText(FAILURE_MESSAGE)).toBeOnTheScreen();
+});
+
+it('says that an audio clip has no voice', () => {
+  expect(screen.getByText(/^You hear sounds, not a voice/)).toBeOnTheScreen();
+});
+
+it('plays a video on a press on its picture', async () => {
+  await phone.restart();
+  await openMeasure('sort_your_tasks');
+
+  fireEvent.press(screen.getByTestId('video-surface', { includeHiddenElements: true }));
+
+  expect(queryMediaView()).toHaveProp('paused', false);
 });

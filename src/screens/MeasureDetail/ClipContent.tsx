@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
-import { Info } from '../../components/icons';
+import { Headphones, Info } from '../../components/icons';
 import { Illustration } from '../../components/Illustration';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
@@ -24,12 +24,24 @@ export function ClipContent({ clip, title }: { clip: Clip; title: ReactElement }
         {playback.mediaViewProps && (
           <MediaView {...playback.mediaViewProps} style={styles[clip.type]} />
         )}
+        {/* A shortcut for touch only: the player's button does the same. */}
+        {server && clip.type === 'video' && (
+          <Pressable
+            testID="video-surface"
+            tabIndex={-1}
+            onPress={playback.togglePlayback}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
       </View>
       {title}
       {server ? (
         <PlayerCard clip={clip} playback={playback} />
       ) : (
         <Notice glyph={Info} tone="neutral" text={t('player.unavailable')} />
+      )}
+      {server && clip.type === 'audio' && (
+        <Notice glyph={Headphones} tone="neutral" text={t('player.noVoice')} />
       )}
       <Text color="textMuted">{clip.summary}</Text>
       <CueList cues={clip.cues} />

@@ -46,7 +46,7 @@ export function PlayerCard({ clip, playback }: { clip: Clip; playback: Playback 
     return (
       <Card>
         <Notice glyph={WifiOff} tone="neutral" text={message} />
-        <Button glyph={RefreshCw} label={t('common.tryAgain')} onPress={playback.play} />
+        <Button glyph={RefreshCw} label={t('common.tryAgain')} onPress={playback.togglePlayback} />
       </Card>
     );
   }
@@ -72,7 +72,7 @@ export function PlayerCard({ clip, playback }: { clip: Clip; playback: Playback 
         />
         <Touchable
           aria-label={t(`player.${action}`)}
-          onPress={action === 'pause' ? playback.pause : playback.play}
+          onPress={playback.togglePlayback}
           style={styles.mainControl}
         >
           {isBuffering ? (

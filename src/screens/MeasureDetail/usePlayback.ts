@@ -12,8 +12,8 @@ export interface Playback {
   status: PlaybackStatus;
   isBuffering: boolean;
   positionSeconds: number;
-  play(): void;
-  pause(): void;
+  /** Pauses a playing clip, and otherwise plays, replays or retries it. */
+  togglePlayback(): void;
   seek(positionSeconds: number): void;
   /** Null until the user presses play: mounting the view makes the first request. */
   mediaViewProps: Omit<MediaViewProps, 'style'> | null;
@@ -92,8 +92,7 @@ export function usePlayback(clip: Clip): Playback {
     status,
     isBuffering: status === 'playing' && (!isLoaded || isWaitingForData),
     positionSeconds,
-    play,
-    pause,
+    togglePlayback: status === 'playing' ? pause : play,
     seek,
     mediaViewProps: server && hasView ? createViewProps(server.mediaBaseUrl) : null,
   };

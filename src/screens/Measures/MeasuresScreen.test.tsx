@@ -107,3 +107,19 @@ describe('without a development field', () => {
     expect(listShownTitles()).toContain('Sort your tasks');
   });
 });
+
+it('shows the progress of a started checklist', async () => {
+  await openMeasures();
+  await pressControl('Plan a day that fits');
+  await pressControl('Write down everything that is open', 'checkbox');
+
+  await pressControl('Back');
+
+  expect(await screen.findByText('1 of 5 done')).toBeOnTheScreen();
+});
+
+it('names the job contexts of a measure that is made for some only', async () => {
+  await openMeasures({ physical_demands: 5 });
+
+  expect(screen.getByText('Team type: Field, Shift')).toBeOnTheScreen();
+});

@@ -21,3 +21,13 @@ export function saveCheckedIndexes(
     ]),
   ]);
 }
+
+/** Returns the number of checked steps by measure ID. */
+export async function countCheckedSteps(
+  database: Database,
+): Promise<Partial<Record<string, number>>> {
+  const rows = await database.query<{ measureId: string; stepCount: number }>(
+    'SELECT measure_id AS measureId, COUNT(*) AS stepCount FROM checked_steps GROUP BY measure_id',
+  );
+  return Object.fromEntries(rows.map(({ measureId, stepCount }) => [measureId, stepCount]));
+}
