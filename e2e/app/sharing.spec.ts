@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 
 import demo from '../../dev/server/demo.json';
 import { PREVIEW_URL } from '../support/environment';
+import { SMALL_PHONE_VIEWPORT } from '../support/viewports';
 import { test } from './fixtures';
 
 test('the Django server accepts both targets, with lowercase codes and trailing spaces', async ({
@@ -37,6 +38,23 @@ test('the Django server rejects an unknown code', async ({ app }) => {
 
   await expect(app.findByText('Code not recognised')).toBeVisible();
 });
+
+for (const [teamCode, expectedError] of [
+  ['', 'Enter the team code.'],
+  ['nonsense', 'Code not recognised'],
+] as const) {
+  test(`a small phone scrolls to the error "${expectedError}"`, async ({ app, page }) => {
+    await page.setViewportSize(SMALL_PHONE_VIEWPORT);
+    await app.launch('completed');
+    await app.openShare();
+    await app.consentToCompany(demo.organizationCode, teamCode);
+
+    await app.sendSubmissions();
+
+    await expect(app.findByText(expectedError)).toBeInViewport({ ratio: 1 });
+    await expect(page.getByRole('textbox', { name: 'Team code' })).toBeInViewport({ ratio: 1 });
+  });
+}
 
 test('visiting every screen makes no request (acceptance check 8)', async ({ app, context }) => {
   const urls: string[] = [];

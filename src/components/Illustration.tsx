@@ -38,5 +38,7 @@ const shapes = StyleSheet.create({
   circle: { width: 180, height: 180, borderRadius: radius.pill, alignSelf: 'center' },
   hero: { width: '100%', aspectRatio: 16 / 9, borderRadius: radius.hero },
   wideHero: { width: '100%', aspectRatio: 2.1, borderRadius: radius.hero },
+  // Takes the height that the screen's other content leaves.
+  flexibleHero: { flexGrow: 1, minHeight: 104, maxHeight: 200, borderRadius: radius.hero },
   banner: { width: '100%', aspectRatio: 2.2 },
 });

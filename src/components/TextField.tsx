@@ -1,7 +1,8 @@
-import { useContext, useRef, useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
-import { FocusedFieldContext } from './screen/useFocusedFieldScroll';
+import { useRequiredContext } from '../services/useRequiredContext';
+import { ScrollControlsContext } from './screen/useScreenScroll';
 import { Text } from './Text';
 import { createStylesHook, useTheme } from './theme/ThemeProvider';
 import { MIN_TOUCH_SIZE, radius, spacing, typography } from './theme/tokens';
@@ -14,7 +15,7 @@ interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onB
 export function TextField({ label, error, ...props }: TextFieldProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const setFocusedField = useContext(FocusedFieldContext);
+  const { setFocusedField } = useRequiredContext(ScrollControlsContext, 'ScrollControlsContext');
   const fieldRef = useRef<View>(null);
   const [isFocused, setIsFocused] = useState(false);
 

@@ -1,4 +1,5 @@
 import type { Block, Item, JobContext } from './content';
+import { parseLocalTime, toLocalTime } from './localTime';
 
 export const RESPONSE_VALUES = [1, 2, 3, 4, 5] as const;
 export type ResponseValue = (typeof RESPONSE_VALUES)[number];
@@ -6,6 +7,8 @@ export type ResponseValue = (typeof RESPONSE_VALUES)[number];
 export const MAX_REFLECTION_LENGTH = 1000;
 
 const SECONDS_PER_ITEM = 8;
+/** The items ask about the last four weeks. */
+const RECALL_PERIOD_MS = 28 * 24 * 60 * 60 * 1000;
 
 /** Response values by item ID. */
 export type Responses = Partial<Record<string, ResponseValue>>;
@@ -69,4 +72,14 @@ export function getItemAt(items: Item[], itemIndex: number): Item {
     throw new RangeError(`itemIndex must be below ${items.length}, received ${itemIndex}`);
   }
   return item;
+}
+
+export function countDoneBlocks(blocks: Block[], responses: Responses): number {
+  return blocks.filter(block => isBlockDone(block, responses)).length;
+}
+
+export function isOutdated({ completedLocalTime }: CompletedAssessment, now: Date): boolean {
+  const ageMs =
+    parseLocalTime(toLocalTime(now)).getTime() - parseLocalTime(completedLocalTime).getTime();
+  return ageMs > RECALL_PERIOD_MS;
 }

@@ -40,6 +40,15 @@ function createSubmissionState(research: Reply, company: Reply): AppState {
 export const SHARE_STATES: Record<string, AppState> = {
   share: { scenario: 'completed', runSteps: app => app.openShare() },
   'share-company': { scenario: 'completed', runSteps: consentToCompany },
+  'share-earlier': {
+    scenario: 'yearOfHistory',
+    async runSteps(app) {
+      await app.openTab('Results');
+      await app.selectAssessment(1);
+      await app.findByText(app.t('results.earlier.title')).waitFor();
+      await app.openShare();
+    },
+  },
   'share-all-fields': {
     scenario: 'completed',
     async runSteps(app) {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useContent } from '../../services/content/ContentContext';
-import { isBlockDone } from '../../utils/assessment';
+import { countDoneBlocks } from '../../utils/assessment';
 import type { IllustrationName } from '../../utils/content';
 import { EmptyState } from '../EmptyState';
 import { Row } from '../Stack';
@@ -26,7 +26,7 @@ export function NoResultsState(props: NoResultsStateProps): ReactElement | null 
   if (!flow) {
     return null;
   }
-  const doneCount = blocks.filter(block => isBlockDone(block, flow.responses)).length;
+  const doneCount = countDoneBlocks(blocks, flow.responses);
   return (
     <EmptyState
       {...props}

@@ -2,28 +2,28 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ScreenFrame, useContentStyle, type ScreenFrameProps } from './ScreenFrame';
-import { ScrollViewContext } from './ScrollReset';
-import { FocusedFieldContext, useFocusedFieldScroll } from './useFocusedFieldScroll';
+import { ScrollControlsContext, useScreenScroll } from './useScreenScroll';
 
-export function Screen({ children, ...frameProps }: ScreenFrameProps): ReactElement {
-  const contentStyle = useContentStyle({ hasFooter: frameProps.footer !== undefined });
-  const { scrollViewRef, contentRef, setFocusedField, handleViewportLayout } =
-    useFocusedFieldScroll();
+type ScreenProps = Omit<ScreenFrameProps, 'hasFooterDivider'>;
+
+export function Screen({ children, ...frameProps }: ScreenProps): ReactElement {
+  const hasFooter = frameProps.footer !== undefined;
+  const contentStyle = useContentStyle({ hasFooter });
+  const scroll = useScreenScroll();
 
   return (
-    <ScreenFrame {...frameProps}>
+    <ScreenFrame {...frameProps} hasFooterDivider={scroll.isOverflowing}>
       <ScrollView
-        ref={scrollViewRef}
+        ref={scroll.scrollViewRef}
         // A hardware keyboard can then scroll a screen that holds only text.
         tabIndex={0}
-        onLayout={handleViewportLayout}
+        onLayout={scroll.handleViewportLayout}
+        onContentSizeChange={hasFooter ? scroll.handleContentSizeChange : undefined}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.scrollContent}
       >
-        <View ref={contentRef} collapsable={false} style={contentStyle}>
-          <ScrollViewContext value={scrollViewRef}>
-            <FocusedFieldContext value={setFocusedField}>{children}</FocusedFieldContext>
-          </ScrollViewContext>
+        <View ref={scroll.contentRef} collapsable={false} style={contentStyle}>
+          <ScrollControlsContext value={scroll.controls}>{children}</ScrollControlsContext>
         </View>
       </ScrollView>
     </ScreenFrame>

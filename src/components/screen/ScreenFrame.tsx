@@ -10,6 +10,8 @@ export interface ScreenFrameProps {
   header?: ReactNode;
   /** Stays above the keyboard and the home bar. */
   footer?: ReactNode;
+  /** Shows that the content continues behind the footer. */
+  hasFooterDivider?: boolean;
   /** Lets the content extend under the status bar. */
   fullBleed?: boolean;
   children?: ReactNode;
@@ -19,6 +21,7 @@ export interface ScreenFrameProps {
 export function ScreenFrame({
   header,
   footer,
+  hasFooterDivider = false,
   fullBleed = false,
   children,
 }: ScreenFrameProps): ReactElement {
@@ -38,7 +41,10 @@ export function ScreenFrame({
       ]}
     >
       {header}
-      <View style={styles.fill}>{children}</View>
+      <View style={styles.fill}>
+        {children}
+        {hasFooterDivider && <View style={[styles.divider, { backgroundColor: colors.border }]} />}
+      </View>
       {footer !== undefined && (
         <View
           style={[
@@ -71,6 +77,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_MARGIN,
   },
   content: { flexGrow: 1, gap: spacing.md, paddingTop: spacing.sm },
+  divider: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 1 },
   footer: { paddingTop: spacing.sm, gap: spacing.xs },
 });
 

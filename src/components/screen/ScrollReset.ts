@@ -1,17 +1,22 @@
-import { createContext, useDeferredValue, useEffect, type RefObject } from 'react';
-import type { ScrollView } from 'react-native';
+import { useDeferredValue, useEffect, type RefObject } from 'react';
+import type { View } from 'react-native';
 
 import { useRequiredContext } from '../../services/useRequiredContext';
+import { ScrollControlsContext } from './useScreenScroll';
 
-export const ScrollViewContext = createContext<RefObject<ScrollView | null> | null>(null);
+interface ScrollResetProps {
+  resetKey: string | number;
+  /** A view that must stay visible, if it is mounted. */
+  visibleRef?: RefObject<View | null>;
+}
 
 /** Scrolls the Screen around it to the top when `resetKey` changes. */
-export function ScrollReset({ resetKey }: { resetKey: string | number }): null {
-  const scrollViewRef = useRequiredContext(ScrollViewContext, 'ScrollViewContext');
+export function ScrollReset({ resetKey, visibleRef }: ScrollResetProps): null {
+  const { resetScroll } = useRequiredContext(ScrollControlsContext, 'ScrollControlsContext');
   // Deferred, so that scrolling does not delay the paint of the new content.
   const deferredKey = useDeferredValue(resetKey);
   useEffect(() => {
-    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
-  }, [scrollViewRef, deferredKey]);
+    resetScroll(visibleRef?.current ?? null);
+  }, [resetScroll, visibleRef, deferredKey]);
   return null;
 }

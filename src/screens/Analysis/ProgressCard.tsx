@@ -12,7 +12,7 @@ import { createStylesHook } from '../../components/theme/ThemeProvider';
 import { radius, spacing } from '../../components/theme/tokens';
 import { useContent } from '../../services/content/ContentContext';
 import { useFormatters } from '../../services/localization/LocalizationProvider';
-import { calculateProgress, isBlockDone } from '../../utils/assessment';
+import { calculateProgress, countDoneBlocks } from '../../utils/assessment';
 import { ProgressRing } from './ProgressRing';
 
 export function ProgressCard({ flow }: { flow: AssessmentFlow }): ReactElement {
@@ -28,7 +28,7 @@ export function ProgressCard({ flow }: { flow: AssessmentFlow }): ReactElement {
   );
   const percent = Math.floor((100 * progress.responseCount) / progress.itemCount);
   const detail = t(`analysis.${phase}.detail`, {
-    doneCount: blocks.filter(block => isBlockDone(block, responses)).length,
+    doneCount: countDoneBlocks(blocks, responses),
     minutes: progress.remainingMinutes,
     date: assessment?.status === 'completed' && formatDate(assessment.completedLocalTime),
   });

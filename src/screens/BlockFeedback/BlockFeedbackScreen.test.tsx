@@ -20,7 +20,7 @@ async function openFeedback(means?: Means): Promise<string> {
   const assessmentId = await phone.seedOpenAssessment(16, means);
   await phone.launch();
   await pressControl('Your tasks');
-  await screen.findByText(/^Block 1 of 5 done/);
+  await screen.findByText(/^1 of 5 blocks done/);
   return assessmentId;
 }
 
@@ -45,6 +45,22 @@ it('shows the highest priority of an all-neutral block', async () => {
 
   expect(screen.getByText('Worth a look')).toBeOnTheScreen();
   expect(screen.getByText(EMOTIONAL_DEMANDS.tip)).toBeOnTheScreen();
+});
+
+it('names a low resource by its result', async () => {
+  await openFeedback({ autonomy: 1 });
+
+  expect(screen.getByRole('heading', { name: AUTONOMY.developmentLabel })).toBeOnTheScreen();
+});
+
+it('counts the finished blocks when the last block is answered first', async () => {
+  const lastBlock = content.blocks.at(-1)!;
+  await phone.launch();
+  await pressControl(lastBlock.title);
+
+  await answerItems(lastBlock.items, createResponses(content, {}));
+
+  expect(await screen.findByText(/^1 of 5 blocks done/)).toBeOnTheScreen();
 });
 
 it('navigates to the next block', async () => {

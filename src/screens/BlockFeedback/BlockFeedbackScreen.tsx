@@ -14,7 +14,7 @@ import { useContent } from '../../services/content/ContentContext';
 import { useReflections } from '../../services/queries/reflections';
 import { useResponses } from '../../services/queries/responses';
 import { useResults } from '../../services/queries/results';
-import { findNextBlock } from '../../utils/assessment';
+import { countDoneBlocks, findNextBlock } from '../../utils/assessment';
 import { getById } from '../../utils/content';
 import { getResultLabel, selectFocus } from '../../utils/relevance';
 import { scoreScales } from '../../utils/scoring';
@@ -41,17 +41,22 @@ export function BlockFeedbackScreen({ route }: Props): ReactElement {
       scoreScales(block.scales, responses),
   );
   const nextBlock = results ? undefined : findNextBlock(blocks, responses);
+  const context = results
+    ? block.title
+    : t('analysis.blocksDone', { doneCount: countDoneBlocks(blocks, responses) });
+  // Only then does the scale's plain name, such as "Time pressure", state the result.
+  const isHighDemand = focus.scale.kind === 'demand' && focus.zone === 'development';
 
   return (
     <Screen footer={<FeedbackActions assessmentId={assessmentId} nextBlock={nextBlock} />}>
-      <Illustration name={block.illustration} shape="wideHero" />
+      <Illustration name={block.illustration} shape="flexibleHero" />
       <Column gap="xs">
         <Text variant="label" color="textMuted">
-          {t(`feedback.overline.${focus.zone}`, { blockNumber: blocks.indexOf(block) + 1 })}
+          {context} · {t(`feedback.overline.${focus.zone}`)}
         </Text>
         <Row wrap spread>
           <Text variant="title" role="heading">
-            {focus.zone === 'buffer' ? getResultLabel(focus) : focus.scale.name}
+            {isHighDemand ? focus.scale.name : getResultLabel(focus)}
           </Text>
           <ZoneBadge zone={focus.zone} />
         </Row>

@@ -46,6 +46,12 @@ describe('a resource with mean 1 (acceptance check 4)', () => {
   });
 });
 
+it('explains the zones after the first assessment', async () => {
+  await openResults({});
+
+  expect(await screen.findByText(/^Development fields are high demands/)).toBeOnTheScreen();
+});
+
 it('counts a reversed 5 as 1 (acceptance check 5)', async () => {
   const reversedItem = getById(content.scales, 'self_efficacy').items.find(item => item.reversed)!;
   const responses = { ...createResponses(content, {}), [reversedItem.id]: 5 as const };

@@ -7,6 +7,7 @@ import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { useTheme } from '../../components/theme/ThemeProvider';
 import { radius, spacing } from '../../components/theme/tokens';
+import { useCompletedCount } from '../../services/queries/results';
 import { filterByZone, getResultLabel, selectFocus } from '../../utils/relevance';
 import { ZONES, type ScaleScore } from '../../utils/scoring';
 
@@ -17,6 +18,7 @@ export function SummaryCard({ scores }: { scores: ScaleScore[] }): ReactElement 
   const { t } = useTranslation();
   const { colors, hasLargeText } = useTheme();
   const isStacked = useSafeAreaFrame().width < MIN_ROW_SCREEN_WIDTH || hasLargeText;
+  const isFirstAssessment = useCompletedCount() === 1;
   const focus = selectFocus(scores);
   const zoneCounts = ZONES.map(zone => ({ zone, count: filterByZone(scores, zone).length }));
 
@@ -45,6 +47,11 @@ export function SummaryCard({ scores }: { scores: ScaleScore[] }): ReactElement 
           </View>
         ))}
       </View>
+      {isFirstAssessment && (
+        <Text variant="caption" color="textMuted">
+          {t('results.zoneHint')}
+        </Text>
+      )}
     </Card>
   );
 }

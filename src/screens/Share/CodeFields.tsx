@@ -1,11 +1,12 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { Controller, useFormState, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { EqualColumns } from '../../components/EqualColumns';
-import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
+import { spacing } from '../../components/theme/tokens';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { normalizeCode } from '../../utils/submission';
 import type { ShareValues } from './useShareForm';
@@ -14,20 +15,21 @@ const CODE_NAMES = ['orgCode', 'teamCode'] as const;
 const MAX_CODE_INPUT_LENGTH = 40;
 
 interface CodeFieldsProps {
+  ref: Ref<View>;
   control: Control<ShareValues>;
   disabled: boolean;
   /** The server may hold the submission, and would confirm it whatever other codes were sent. */
   locked: boolean;
 }
 
-export function CodeFields({ control, disabled, locked }: CodeFieldsProps): ReactElement {
+export function CodeFields({ ref, control, disabled, locked }: CodeFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { errors } = useFormState({ control });
   const reservedMessage = errors.root?.teamCodeReserved?.message;
   useAnnouncement(reservedMessage ?? errors.orgCode?.message ?? errors.teamCode?.message ?? null);
 
   return (
-    <Column gap="sm">
+    <View ref={ref} collapsable={false} style={styles.fields}>
       <EqualColumns minColumnWidth={140}>
         {CODE_NAMES.map(name => (
           <Controller
@@ -66,6 +68,10 @@ export function CodeFields({ control, disabled, locked }: CodeFieldsProps): Reac
           {reservedMessage}
         </Text>
       )}
-    </Column>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  fields: { gap: spacing.sm },
+});

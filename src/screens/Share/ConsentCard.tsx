@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type View } from 'react-native';
 
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
@@ -24,6 +24,7 @@ interface ConsentCardProps {
   /** The target's failed or stopped submission, if any. */
   submission: Submission | undefined;
   disabled: boolean;
+  codeFieldsRef: Ref<View>;
 }
 
 export function ConsentCard({
@@ -31,6 +32,7 @@ export function ConsentCard({
   control,
   submission,
   disabled,
+  codeFieldsRef,
 }: ConsentCardProps): ReactElement {
   const { t } = useTranslation();
   const { field } = useController({ control, name: target });
@@ -64,6 +66,7 @@ export function ConsentCard({
         <Column gap="md" style={styles.details}>
           {target === 'company' && (
             <CodeFields
+              ref={codeFieldsRef}
               control={control}
               disabled={disabled}
               locked={submission?.reservesTeamCode ?? false}

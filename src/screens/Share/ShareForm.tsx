@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Lock } from '../../components/icons';
@@ -15,6 +16,7 @@ import { useFormatters } from '../../services/localization/LocalizationProvider'
 import { useIsSending } from '../../services/queries/submissions';
 import type { Results } from '../../utils/results';
 import { canConsent, findSubmission, TARGETS, type Submission } from '../../utils/submission';
+import { AgeNotice } from './AgeNotice';
 import { ConsentCard } from './ConsentCard';
 import { PayloadPreview } from './PayloadPreview';
 import { StatusCard } from './StatusCard';
@@ -34,6 +36,8 @@ export function ShareForm({ header, server, results, submissions }: ShareFormPro
   const { formatDate } = useFormatters();
   const { form, payloads, sendPayloads, attemptCount } = useShareForm(results, submissions);
   const isSending = useIsSending() || form.formState.isSubmitting;
+  const codeFieldsRef = useRef<View>(null);
+  const date = formatDate(results.assessment.completedLocalTime);
   const showsForm = payloads.length > 0 || submissions.every(canConsent);
 
   return (
@@ -52,12 +56,16 @@ export function ShareForm({ header, server, results, submissions }: ShareFormPro
         )
       }
     >
-      <ScrollReset resetKey={attemptCount} />
+      {/* Code fields that outlast an attempt need the user's attention. */}
+      <ScrollReset resetKey={attemptCount} visibleRef={codeFieldsRef} />
       <StatusHeadline submissions={submissions} compact={showsForm} isSending={isSending} />
       {showsForm && (
         <Text variant="caption" color="textMuted">
-          {t('share.lead', { date: formatDate(results.assessment.completedLocalTime) })}
+          {t('share.lead', { date })}
         </Text>
+      )}
+      {canConsent(findSubmission(submissions, 'company')) && showsForm && (
+        <AgeNotice assessment={results.assessment} />
       )}
       {TARGETS.map(target => {
         const submission = findSubmission(submissions, target);
@@ -75,9 +83,15 @@ export function ShareForm({ header, server, results, submissions }: ShareFormPro
             control={form.control}
             submission={submission}
             disabled={isSending}
+            codeFieldsRef={codeFieldsRef}
           />
         );
       })}
+      {!showsForm && submissions.every(({ status }) => status === 'sent') && (
+        <Text variant="caption" color="textMuted" centered>
+          {t('share.analysisDate', { date })}
+        </Text>
+      )}
       {showsForm && (
         <Section title={t('share.preview.title')}>
           {payloads.length === 0 && <Text color="textMuted">{t('share.preview.empty')}</Text>}

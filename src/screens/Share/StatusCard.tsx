@@ -45,7 +45,17 @@ export function StatusCard({ submission, isSending, onStop }: StatusCardProps): 
         <Text variant="caption" color="textMuted">
           {status === 'pending' ? t(`share.reason.${reason}`) : t(`share.${payload.target}.sent`)}
         </Text>
+        {payload.target === 'company' && (
+          <Text variant="caption" color="textMuted">
+            {t('share.codes', { orgCode: payload.orgCode, teamCode: payload.teamCode })}
+          </Text>
+        )}
       </AdaptiveRow>
+      {status === 'sent' && payload.target === 'company' && (
+        <Text variant="caption" color="textMuted">
+          {t('share.nextSurvey')}
+        </Text>
+      )}
       {status === 'pending' && (
         <>
           <Text variant="caption" color="textMuted">

@@ -197,3 +197,12 @@ describe('a reply that is lost after the server stored the row', () => {
     expect(stub.storedSubmissionIds.size).toBe(1);
   });
 });
+
+it('shows the codes of a pending submission', async () => {
+  phone.isConnected = false;
+  await consentToCompany('4trw 9hcx');
+
+  await sendAndWaitForText('Pending');
+
+  expect(screen.getByText(/^Codes: .* 4TRW9HCX$/)).toBeOnTheScreen();
+});

@@ -69,7 +69,7 @@ export function WelcomeScreen(): ReactElement {
 const useStyles = createStylesHook(colors => ({
   artwork: {
     flexGrow: 1,
-    minHeight: 250,
+    minHeight: 150,
     maxHeight: 380,
     marginTop: -spacing.sm,
     marginHorizontal: -SCREEN_MARGIN,
