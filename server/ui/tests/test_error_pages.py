@@ -6,6 +6,10 @@ from pytest_django.asserts import assertContains
 from testing.pages import GERMAN_HEADERS
 
 
+def test_unknown_host_on_an_api_path_gets_the_400_page(client):
+    assert client.get("/submissions", headers={"Host": "other.test"}).status_code == 400
+
+
 def test_unknown_path_shows_the_404_page(client):
     assertContains(client.get("/missing/"), "Page not found", status_code=404)
 
