@@ -66,14 +66,6 @@ export function findNextBlock(blocks: Block[], responses: Responses): Block | un
   return findByStatus('inProgress') ?? findByStatus('notStarted');
 }
 
-export function getItemAt(items: Item[], itemIndex: number): Item {
-  const item = items[itemIndex];
-  if (!item) {
-    throw new RangeError(`itemIndex must be below ${items.length}, received ${itemIndex}`);
-  }
-  return item;
-}
-
 export function countDoneBlocks(blocks: Block[], responses: Responses): number {
   return blocks.filter(block => isBlockDone(block, responses)).length;
 }

@@ -1,5 +1,4 @@
 import { memo, useId, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { Header } from '../../components/screen/Header';
@@ -29,16 +28,10 @@ export const QuestionnaireView = memo(function QuestionnaireView({
         <ItemActions itemCount={block.items.length} onPrevious={goToPrevious} onNext={goToNext} />
       }
     >
-      <Column style={styles.item}>
-        <CurrentItem items={block.items} promptId={promptId} compact={compact} />
-      </Column>
+      <CurrentItem items={block.items} promptId={promptId} compact={compact} />
       <Column gap={compact ? 'xs' : 'sm'} role="radiogroup" aria-labelledby={promptId}>
         <ResponseOptions compact={compact} onSelect={selectValue} />
       </Column>
     </Screen>
   );
-});
-
-const styles = StyleSheet.create({
-  item: { flexGrow: 1 },
 });

@@ -7,7 +7,7 @@ import { DOUBLE_TAP_INTERVAL_MS } from '../../components/theme/tokens';
 import type { ItemResponse } from '../../services/database/responses';
 import { useDependencies } from '../../services/dependencies';
 import { useSaveResponse } from '../../services/queries/responses';
-import { findResumeIndex, getItemAt, isBlockDone } from '../../utils/assessment';
+import { findResumeIndex, isBlockDone } from '../../utils/assessment';
 import type { Responses, ResponseValue } from '../../utils/assessment';
 import type { Block } from '../../utils/content';
 
@@ -44,7 +44,10 @@ export function useQuestionnaire({
   // Reset by an answer, so that only two presses of Next in a row count as a double tap.
   const lastNextTimeMs = useRef(-Infinity);
 
-  const item = getItemAt(block.items, itemIndex);
+  const item = block.items[itemIndex];
+  if (!item) {
+    throw new RangeError(`itemIndex must be below ${block.items.length}, received ${itemIndex}`);
+  }
   const selectedValue =
     tappedResponse?.itemId === item.id ? tappedResponse.value : responses[item.id];
 
