@@ -6,6 +6,7 @@ import en from '../../assets/strings/en.json';
 import { FAULT_STORAGE_KEY, type Fault } from '../../dev/browser/faults';
 import type { ScenarioName } from '../../dev/scenarios/scenarios';
 import { CONTENT_BY_LANGUAGE } from '../../dev/testing/content';
+import { MOTION_DURATION_MS } from '../../src/components/theme/tokens';
 import { getById, type Content } from '../../src/utils/content';
 import type { Language } from '../../src/utils/preferences';
 
@@ -98,7 +99,16 @@ export class AppPage {
 
   async selectAssessment(index: number): Promise<void> {
     await this.openAssessmentPicker();
-    await this.page.getByRole('dialog').getByRole('radio').nth(index).click();
+    const option = this.page.getByRole('dialog').getByRole('radio').nth(index);
+    await option.waitFor();
+    // A rising sheet would move the option away between the press and the release.
+    await this.waitForAnimations();
+    await option.click();
+  }
+
+  /** JavaScript drives the preview's animations, so the browser has no event for their end. */
+  waitForAnimations(): Promise<void> {
+    return this.page.waitForTimeout(3 * MOTION_DURATION_MS);
   }
 
   async openShare(): Promise<void> {

@@ -1,4 +1,3 @@
-import { MOTION_DURATION_MS } from '../../../src/components/theme/tokens';
 import type { AppPage } from '../AppPage';
 import { ANALYSIS_STATES } from './analysis';
 import type { AppState } from './AppState';
@@ -25,6 +24,5 @@ export async function openState(
   await runSteps?.(app);
   await app.page.getByRole('heading').first().waitFor();
   await app.page.evaluate(() => document.fonts.ready);
-  // JavaScript drives the preview's animations, so the browser has no event for their end.
-  await app.page.waitForTimeout(3 * MOTION_DURATION_MS);
+  await app.waitForAnimations();
 }
