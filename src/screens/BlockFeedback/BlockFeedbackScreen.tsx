@@ -41,7 +41,7 @@ export function BlockFeedbackScreen({ route }: Props): ReactElement {
       scoreScales(block.scales, responses),
   );
   const nextBlock = results ? undefined : findNextBlock(blocks, responses);
-  const context = results
+  const overlinePrefix = results
     ? block.title
     : t('analysis.blocksDone', { doneCount: countDoneBlocks(blocks, responses) });
   // Only then does the scale's plain name, such as "Time pressure", state the result.
@@ -52,7 +52,7 @@ export function BlockFeedbackScreen({ route }: Props): ReactElement {
       <Illustration name={block.illustration} shape="flexibleHero" />
       <Column gap="xs">
         <Text variant="label" color="textMuted">
-          {context} · {t(`feedback.overline.${focus.zone}`)}
+          {overlinePrefix} · {t(`feedback.overline.${focus.zone}`)}
         </Text>
         <Row wrap spread>
           <Text variant="title" role="heading">

@@ -7,7 +7,7 @@ import { useDependencies } from '../../services/dependencies';
 import { useResults } from '../../services/queries/results';
 import { isOutdated, type CompletedAssessment } from '../../utils/assessment';
 
-/** A team code takes one assessment, so the user should not spend it on an old one unawares. */
+/** A phone shares one assessment per team code, so an old one would block the current one. */
 export function AgeNotice({
   assessment,
 }: {

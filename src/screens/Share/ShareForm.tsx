@@ -56,7 +56,7 @@ export function ShareForm({ header, server, results, submissions }: ShareFormPro
         )
       }
     >
-      {/* Code fields that outlast an attempt need the user's attention. */}
+      {/* The code fields stay mounted after an attempt only if it failed. */}
       <ScrollReset resetKey={attemptCount} visibleRef={codeFieldsRef} />
       <StatusHeadline submissions={submissions} compact={showsForm} isSending={isSending} />
       {showsForm && (
