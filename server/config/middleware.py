@@ -1,47 +1,33 @@
-"""Django's middleware for pages, which the API's requests skip."""
-
-import re
+from collections.abc import Callable
 from typing import Any
 
-from django.contrib.auth.middleware import AuthenticationMiddleware
-from django.contrib.messages.middleware import MessageMiddleware
-from django.contrib.sessions.middleware import SessionMiddleware
-from django.http import HttpRequest
+from django.http import HttpRequest, HttpResponseBase
 from django.middleware.locale import LocaleMiddleware
+from django.template.response import SimpleTemplateResponse
+from django.urls import Resolver404, resolve
 from django.utils import translation
-from django.utils.deprecation import MiddlewareMixin
-
-API_PATH_PATTERN = re.compile(r"/submissions|/health|/media/.*", re.DOTALL)
 
 
-def is_api_request(request: HttpRequest) -> bool:
-    return API_PATH_PATTERN.fullmatch(request.path_info) is not None
+class ApiMiddleware:
+    """Calls the API's views directly, so the middleware after this one runs for pages only."""
 
+    def __init__(self, get_response: Callable[[HttpRequest], HttpResponseBase]) -> None:
+        self.get_response = get_response
 
-class PageOnlyMixin(MiddlewareMixin):
-    def __call__(self, request: HttpRequest) -> Any:
-        if is_api_request(request):
+    def __call__(self, request: HttpRequest) -> HttpResponseBase:
+        try:
+            match = resolve(request.path_info, "config.api_urls")
+        except Resolver404:
             return self.get_response(request)
-        return super().__call__(request)
-
-
-class PageSessionMiddleware(PageOnlyMixin, SessionMiddleware):
-    pass
-
-
-class PageAuthenticationMiddleware(PageOnlyMixin, AuthenticationMiddleware):
-    pass
-
-
-class PageMessageMiddleware(PageOnlyMixin, MessageMiddleware):
-    pass
+        response: HttpResponseBase = match.func(request, **match.kwargs)
+        return response.render() if isinstance(response, SimpleTemplateResponse) else response
 
 
 class PageLocaleMiddleware(LocaleMiddleware):
-    """Also skips the admin, which is in English only."""
+    """Skips the admin, which is in English only."""
 
     def __call__(self, request: HttpRequest) -> Any:
-        if is_api_request(request) or request.path_info.startswith("/admin/"):
+        if request.path_info.startswith("/admin/"):
             return self.get_response(request)
         try:
             return super().__call__(request)

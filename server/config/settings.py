@@ -50,13 +50,14 @@ INSTALLED_APPS = [
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
     "whitenoise.middleware.WhiteNoiseMiddleware",
-    "config.middleware.PageSessionMiddleware",
-    "config.middleware.PageLocaleMiddleware",
     "django.middleware.common.CommonMiddleware",
-    "django.middleware.csrf.CsrfViewMiddleware",
-    "config.middleware.PageAuthenticationMiddleware",
-    "config.middleware.PageMessageMiddleware",
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
+    "config.middleware.ApiMiddleware",
+    "django.contrib.sessions.middleware.SessionMiddleware",
+    "config.middleware.PageLocaleMiddleware",
+    "django.middleware.csrf.CsrfViewMiddleware",
+    "django.contrib.auth.middleware.AuthenticationMiddleware",
+    "django.contrib.messages.middleware.MessageMiddleware",
     "axes.middleware.AxesMiddleware",
 ]
 
@@ -150,27 +151,27 @@ DATABASES = {
     },
 }
 
-# The connection for a transaction that consists of one insert.
-INSERT_DATABASE_ALIAS = "default"
-
 USES_SQLITE = DATABASES["default"]["ENGINE"] == "django.db.backends.sqlite3"
 if USES_SQLITE:
-    sqlite_options = {
+    DATABASES["default"]["OPTIONS"] = {
         # FULL syncs each commit before its 201 is sent; secure_delete zeroes deleted rows.
         "init_command": "PRAGMA journal_mode=WAL; PRAGMA synchronous=FULL; PRAGMA secure_delete=ON",
         "timeout": 20,
+        # SQLite ignores select_for_update(); taking the write lock at BEGIN replaces it.
+        "transaction_mode": "IMMEDIATE",
     }
-    # SQLite ignores select_for_update(); taking the write lock at BEGIN replaces it.
-    DATABASES["default"]["OPTIONS"] = {**sqlite_options, "transaction_mode": "IMMEDIATE"}
-    # This connection takes the lock at the insert, so no worker waits while the ORM builds SQL.
-    INSERT_DATABASE_ALIAS = "insert"
-    DATABASES[INSERT_DATABASE_ALIAS] = {**DATABASES["default"], "OPTIONS": sqlite_options}
 
 # The rate limiter caches arrival times by client address, so this cache must stay in memory.
 CACHES = {
     "default": {
         "BACKEND": "django.core.cache.backends.locmem.LocMemCache",
         "OPTIONS": {"MAX_ENTRIES": 10_000},
+    },
+    # Separate, so that loading a survey's codes evicts none of the rate limiter's entries.
+    "team_codes": {
+        "BACKEND": "django.core.cache.backends.locmem.LocMemCache",
+        "LOCATION": "team_codes",
+        "OPTIONS": {"MAX_ENTRIES": 100_000},
     },
 }
 

@@ -1,5 +1,6 @@
 """Settings for pytest and mypy, which need no environment variable."""
 
+import atexit
 import os
 import tempfile
 from pathlib import Path
@@ -21,10 +22,7 @@ if USES_SQLITE:
     # The default in-memory test database does not lock like a file, which the race tests need.
     test_database_path = Path(tempfile.gettempdir()) / f"leeway-test-{os.getpid()}.sqlite3"
     DATABASES["default"]["TEST"] = {"NAME": str(test_database_path)}
-    # A second connection would wait for the transaction that wraps a test. test_crashes.py
-    # covers it, through gunicorn with the production settings.
-    del DATABASES["insert"]
-    INSERT_DATABASE_ALIAS = "default"
+    atexit.register(Path(f"{test_database_path}-lock").unlink, missing_ok=True)
 
 STATIC_ROOT = None
 STORAGES["staticfiles"] = {"BACKEND": "django.contrib.staticfiles.storage.StaticFilesStorage"}

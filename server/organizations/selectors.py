@@ -1,4 +1,6 @@
-from django.core.cache import cache
+from datetime import timedelta
+
+from django.core.cache import caches
 from django.db.models import F
 from django.utils import timezone
 
@@ -6,6 +8,10 @@ from organizations.codes import normalize_code
 from organizations.models import Survey, TeamCode, is_survey_open
 
 CODE_CACHE_TIMEOUT_SECONDS = 600
+# Exceeds the timeout by far more than a request's duration or the clock skew between servers.
+MIN_OPEN_DURATION_TO_CACHE = timedelta(hours=1)
+
+_code_cache = caches["team_codes"]
 
 # Built once, because resolving its joins takes longer than running it.
 _SURVEYS_BY_CODES = (
@@ -19,11 +25,11 @@ _SURVEYS_BY_CODES = (
 def find_cached_team_code_id(*, organization_code: str, team_code: str) -> int | None:
     """Look in the survey that find_open_team_code_id() found recently. The result needs no lock.
 
-    Only a survey that closes after today is cached. A survey is never shortened, so it stays
-    open for at least a day longer than its entry lasts.
+    A survey is cached only while it stays open for MIN_OPEN_DURATION_TO_CACHE. It is never
+    shortened, so it cannot be finalized while its entries last.
     """
-    ids_by_code: dict[str | None, int] = cache.get(_build_cache_key(organization_code), {})
-    return ids_by_code.get(normalize_code(team_code))
+    team_code_id: int | None = _code_cache.get(_build_cache_key(organization_code, team_code))
+    return team_code_id
 
 
 def find_open_team_code_id(*, organization_code: str, team_code: str) -> int | None:
@@ -41,17 +47,18 @@ def find_open_team_code_id(*, organization_code: str, team_code: str) -> int | N
     )
     for survey_id, is_finalized, closes_on, team_code_id in rows:
         if is_survey_open(is_finalized=is_finalized, closes_on=closes_on):
-            if closes_on > timezone.localdate():
+            if closes_on >= timezone.localdate(timezone.now() + MIN_OPEN_DURATION_TO_CACHE):
                 _cache_team_codes(organization_code, survey_id)
             return team_code_id
     return None
 
 
 def _cache_team_codes(organization_code: str, survey_id: int) -> None:
-    ids_by_code = dict(TeamCode.objects.filter(survey=survey_id).values_list("code", "id"))
-    cache.set(_build_cache_key(organization_code), ids_by_code, CODE_CACHE_TIMEOUT_SECONDS)
+    rows = TeamCode.objects.filter(survey=survey_id).values_list("code", "id")
+    ids_by_key = {_build_cache_key(organization_code, code): code_id for code, code_id in rows}
+    _code_cache.set_many(ids_by_key, CODE_CACHE_TIMEOUT_SECONDS)
 
 
-def _build_cache_key(organization_code: str) -> str:
+def _build_cache_key(organization_code: str, team_code: str) -> str:
     # The slice keeps an oversized code, which matches no entry, within the cache's key limit.
-    return f"team_codes:{normalize_code(organization_code)}"[:100]
+    return f"{normalize_code(organization_code)}:{normalize_code(team_code)}"[:100]

@@ -19,6 +19,7 @@ from submissions.models import Target
 
 SUBMISSION_ID_PATTERN = re.compile(r"^[A-Za-z0-9_-]{21}$")
 MONTH_PATTERN = re.compile(r"^2[0-9]{3}-(0[1-9]|1[0-2])$")
+TARGETS = Target.values
 MAX_UTC_OFFSET = timedelta(hours=14)
 
 
@@ -45,14 +46,12 @@ class SubmissionIdField(StringField):
         return submission_id
 
 
-@extend_schema_field({"type": "string", "enum": Target.values})
+@extend_schema_field({"type": "string", "enum": TARGETS})
 class TargetField(StringField):
     def to_internal_value(self, data: object) -> str:
         target = super().to_internal_value(data)
-        if target not in Target.values:
-            raise serializers.ValidationError(
-                f"Expected one of {Target.values}, received {target!r}."
-            )
+        if target not in TARGETS:
+            raise serializers.ValidationError(f"Expected one of {TARGETS}, received {target!r}.")
         return target
 
 
@@ -118,9 +117,6 @@ class ScaleMeansField(InputField):
         return {scale_id: float(data[scale_id]) for scale_id in sorted(data)}
 
 
-def _is_scale_mean(value: object) -> bool:
-    return (
-        isinstance(value, int | float)
-        and not isinstance(value, bool)
-        and MIN_SCALE_MEAN <= value <= MAX_SCALE_MEAN
-    )
+def _is_scale_mean(value: Any) -> bool:
+    # isinstance() would accept a bool as an int.
+    return type(value) in (int, float) and MIN_SCALE_MEAN <= value <= MAX_SCALE_MEAN

@@ -1,10 +1,10 @@
 import hashlib
 from collections.abc import Mapping
 
-from django.conf import settings
-from django.db import DEFAULT_DB_ALIAS, transaction
+from django.db import transaction
 
 from organizations.selectors import find_cached_team_code_id, find_open_team_code_id
+from submissions.inserts import insert_unless_stored, is_key_stored
 from submissions.models import Submission, Target
 
 
@@ -31,21 +31,15 @@ def store_submission(
     if target == Target.COMPANY:
         submission.team_code_id = find_cached_team_code_id(**codes)
     if target == Target.RESEARCH or submission.team_code_id is not None:
-        _insert_unless_stored(submission, settings.INSERT_DATABASE_ALIAS)
+        insert_unless_stored(submission)
         return
 
     with transaction.atomic():
         submission.team_code_id = find_open_team_code_id(**codes)
         if submission.team_code_id is not None:
-            _insert_unless_stored(submission, DEFAULT_DB_ALIAS)
-        elif not Submission.including_erased.filter(pk=key).exists():
+            insert_unless_stored(submission)
+        elif not is_key_stored(key):
             raise UnknownCodeError
-
-
-def _insert_unless_stored(submission: Submission, database_alias: str) -> None:
-    # With a caught IntegrityError instead, PostgreSQL would log each retry with its time.
-    submissions = Submission.including_erased.db_manager(database_alias)
-    submissions.bulk_create([submission], ignore_conflicts=True)
 
 
 def calculate_submission_key(submission_id: str) -> int:

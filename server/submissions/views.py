@@ -1,3 +1,4 @@
+from django.core.cache import caches
 from drf_spectacular.utils import OpenApiResponse, extend_schema
 from rest_framework import status
 from rest_framework.exceptions import APIException
@@ -16,8 +17,13 @@ class UnknownCode(APIException):
     default_code = "unknown_code"
 
 
+class SubmissionThrottle(AnonRateThrottle):
+    # The default is a proxy that looks up this thread-safe cache again on each access.
+    cache = caches["default"]
+
+
 class SubmissionView(APIView):
-    throttle_classes = [AnonRateThrottle]
+    throttle_classes = [SubmissionThrottle]
     # Shared, as run_validation() keeps no state and each new instance copies every field.
     serializer = SubmissionSerializer()
 

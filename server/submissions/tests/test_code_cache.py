@@ -49,6 +49,26 @@ def test_cached_team_code_still_needs_its_organization_code(team_code):
     assert response.status_code == 422
 
 
+def test_codes_are_cached_on_the_closing_date(
+    survey, team_code, time_machine, django_assert_num_queries
+):
+    time_machine.move_to(datetime.combine(survey.closes_on, time(22, 30), UTC))
+    post_submission(create_company_payload(team_code))
+    payload = create_company_payload(team_code)
+
+    with django_assert_num_queries(1):
+        assert post_submission(payload).status_code == 201
+
+
+def test_cached_code_is_unknown_after_closing(survey, team_code, time_machine):
+    time_machine.move_to(datetime.combine(survey.closes_on, time(22, 59), UTC))
+    assert post_submission(create_company_payload(team_code)).status_code == 201
+
+    time_machine.shift(timedelta(minutes=62))
+
+    assert post_submission(create_company_payload(team_code)).status_code == 422
+
+
 def test_code_used_just_before_closing_is_unknown_just_after(survey, team_code, time_machine):
     time_machine.move_to(datetime.combine(survey.closes_on, time(23, 59), UTC))
     assert post_submission(create_company_payload(team_code)).status_code == 201
