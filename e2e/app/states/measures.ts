@@ -1,3 +1,4 @@
+import { getById } from '../../../src/utils/content';
 import type { AppPage } from '../AppPage';
 import type { AppState } from './AppState';
 
@@ -25,6 +26,15 @@ async function pauseAfterLoading(app: AppPage, measureId: string): Promise<void>
 export const MEASURES_STATES: Record<string, AppState> = {
   'measures-empty': { scenario: 'halfAnswered', runSteps: openMeasures },
   measures: { scenario: 'completed', runSteps: openMeasures },
+  'measures-in-progress': {
+    scenario: 'completed',
+    async runSteps(app) {
+      await openMeasures(app);
+      await app.press(getById(app.content.measures, 'plan_your_day').title);
+      await app.page.getByRole('checkbox').first().click();
+      await app.goBack();
+    },
+  },
   'measures-no-development': { scenario: 'noDevelopmentField', runSteps: openMeasures },
   'measures-favorites': { scenario: 'completed', runSteps: filterFavorites },
   'measures-no-favorites': { scenario: 'noBufferZone', runSteps: filterFavorites },
