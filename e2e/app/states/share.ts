@@ -4,6 +4,8 @@ import type { Target } from '../../../src/utils/submission';
 import type { AppPage } from '../AppPage';
 import type { AppState } from './AppState';
 
+const OUTDATED_AGE_MS = 30 * 24 * 60 * 60 * 1000;
+
 type Reply = 'stored' | 'dropped' | 'unknownCode' | 'rejected' | 'none';
 
 function sendReply(route: Route, reply: Reply): Promise<void> | undefined {
@@ -47,6 +49,15 @@ export const SHARE_STATES: Record<string, AppState> = {
       await app.selectAssessment(1);
       await app.findByText(app.t('results.earlier.title')).waitFor();
       await app.openShare();
+    },
+  },
+  'share-outdated': {
+    scenario: 'completed',
+    async runSteps(app) {
+      await app.openTab('Results');
+      await app.page.clock.setSystemTime(Date.now() + OUTDATED_AGE_MS);
+      await app.openShare();
+      await app.findByText(app.t('share.age.outdated')).waitFor();
     },
   },
   'share-all-fields': {
