@@ -23,7 +23,7 @@ _SURVEYS_BY_CODES = (
 
 
 def find_cached_team_code_id(*, organization_code: str, team_code: str) -> int | None:
-    """Look in the survey that find_open_team_code_id() found recently. The result needs no lock.
+    """Return the TeamCode ID that find_open_team_code_id() cached. Using it needs no lock.
 
     A survey is cached only while it stays open for MIN_OPEN_DURATION_TO_CACHE. It is never
     shortened, so it cannot be finalized while its entries last.

@@ -19,6 +19,7 @@ from submissions.models import Target
 
 SUBMISSION_ID_PATTERN = re.compile(r"^[A-Za-z0-9_-]{21}$")
 MONTH_PATTERN = re.compile(r"^2[0-9]{3}-(0[1-9]|1[0-2])$")
+# Target.values builds a new list on each access.
 TARGETS = Target.values
 MAX_UTC_OFFSET = timedelta(hours=14)
 

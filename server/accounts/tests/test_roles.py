@@ -148,5 +148,5 @@ def test_header_links_an_operator_to_the_admin(admin_client):
     assertContains(admin_client.get("/research/"), 'href="/admin/"')
 
 
-def test_header_offers_a_coordinator_no_admin(coordinator_client):
+def test_header_has_no_admin_link_for_a_coordinator(coordinator_client):
     assertNotContains(coordinator_client.get("/surveys/"), 'href="/admin/"')

@@ -1,4 +1,4 @@
-"""The insert outside a transaction, which the other tests' wrapping transaction hides."""
+"""Covers the autocommit path, which a test that runs in a transaction does not reach."""
 
 import pytest
 from django.db import IntegrityError

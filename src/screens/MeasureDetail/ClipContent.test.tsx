@@ -157,7 +157,7 @@ it('plays a video on a press on its picture', async () => {
   await phone.restart();
   await openMeasure('sort_your_tasks');
 
-  fireEvent.press(screen.getByTestId('video-surface', { includeHiddenElements: true }));
+  fireEvent.press(screen.getByTestId('videoSurface', { includeHiddenElements: true }));
 
   expect(queryMediaView()).toHaveProp('paused', false);
 });

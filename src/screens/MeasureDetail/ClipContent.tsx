@@ -27,7 +27,7 @@ export function ClipContent({ clip, title }: { clip: Clip; title: ReactElement }
         {/* A shortcut for touch only: the player's button does the same. */}
         {server && clip.type === 'video' && (
           <Pressable
-            testID="video-surface"
+            testID="videoSurface"
             tabIndex={-1}
             onPress={playback.togglePlayback}
             style={StyleSheet.absoluteFill}
